@@ -1,0 +1,6 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // zod 4 uses `export * as`, which the preset leaves in place and Metro cannot bundle.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};
