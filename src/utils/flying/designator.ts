@@ -31,13 +31,13 @@ export function parseEnd(text: string): RunwayEnd | null {
     };
   }
 
-  const [, digits, suffix = ''] = /^(\d{1,3}) ?([A-Z]{0,2})$/.exec(written) ?? [];
+  const [, digits, suffix = ''] = /^(\d{1,3}) ?([A-Z]{0,5})$/.exec(written) ?? [];
   if (!digits) {
     return null;
   }
   const [width, step] = digits.length === 3 ? [3, 1] : [2, 10];
   const headingDeg = Number(digits) * step;
-  if (headingDeg > 360) {
+  if (headingDeg === 0 || headingDeg > 360) {
     return null;
   }
   const number = (degrees: number) => String((wrap360(degrees) || 360) / step).padStart(width, '0');
@@ -45,7 +45,7 @@ export function parseEnd(text: string): RunwayEnd | null {
     name: number(headingDeg) + suffix,
     opposite: number(headingDeg + 180) + suffix.replace(/^[LR]/, side => OTHER_SIDE[side]!),
     headingDeg: wrap360(headingDeg),
-    isTrue: suffix.endsWith('T'),
+    isTrue: /^[LCR]?T$/.test(suffix),
     isCompassPoint: false,
   };
 }

@@ -1,0 +1,45 @@
+import type { Limits } from './model';
+
+export const DEFAULT_LIMITS: Limits = {
+  maxMeanKt: 15,
+  maxGustKt: 20,
+  maxCrossKt: 10,
+  maxSpreadKt: 8,
+  maxTailKt: 0,
+  minVisKm: 5,
+  minCloudBaseFt: 1500,
+  marginPct: 15,
+};
+
+export type LimitName = keyof Limits;
+export const LIMIT_NAMES = Object.keys(DEFAULT_LIMITS) as LimitName[];
+
+export type Range = readonly [min: number, max: number];
+
+/** Wider than any light aircraft needs, and narrow enough to catch a slipped digit. */
+export const LIMIT_RANGES: Record<LimitName, Range> = {
+  maxMeanKt: [1, 60],
+  maxGustKt: [1, 80],
+  maxCrossKt: [1, 40],
+  maxSpreadKt: [1, 40],
+  maxTailKt: [0, 15],
+  minVisKm: [0.5, 50],
+  minCloudBaseFt: [100, 10_000],
+  marginPct: [0, 50],
+};
+
+export interface LimitProblem {
+  limit: LimitName;
+  problem: 'outOfRange' | 'gustUnderMean';
+}
+
+/** The checks that any new limits pass, whether typed or suggested. */
+export function limitProblems(limits: Limits): LimitProblem[] {
+  const problems = LIMIT_NAMES.filter(
+    name => limits[name] < LIMIT_RANGES[name][0] || limits[name] > LIMIT_RANGES[name][1],
+  ).map((limit): LimitProblem => ({ limit, problem: 'outOfRange' }));
+  if (limits.maxGustKt < limits.maxMeanKt) {
+    problems.push({ limit: 'maxGustKt', problem: 'gustUnderMean' });
+  }
+  return problems;
+}

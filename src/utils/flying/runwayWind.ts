@@ -1,0 +1,86 @@
+import { toRadians, wrap360 } from './angles';
+import { endNames } from './designator';
+import type { Runway, RunwayUse } from './model';
+import { toTenth } from './rounding';
+
+export interface Wind {
+  /** True, where it comes from. */
+  fromDeg: number;
+  meanKt: number;
+  gustKt: number | null;
+}
+
+export type Side = 'left' | 'right';
+
+/** The wind as it meets one end of a runway, to 0.1 kt. */
+export interface EndWind {
+  name: string;
+  headingTrueDeg: number;
+  headingEstimated: boolean;
+  use: RunwayUse;
+  /** Negative from behind. */
+  headwindKt: number;
+  /** Whole knots; 0 with a headwind. */
+  tailKt: number;
+  crossKt: number;
+  gustCrossKt: number | null;
+  /** Null without a crosswind. */
+  crossFrom: Side | null;
+}
+
+export type UsableRunway = Runway & { headingTrueDeg: number };
+
+export const isUsable = (runway: Runway): runway is UsableRunway =>
+  !runway.closed && runway.headingTrueDeg !== null;
+
+/**
+ * Rounded before anything is compared: raw floating point would rank the two ends of one runway by
+ * the last digit of a sine.
+ */
+export function windComponents(wind: Wind, headingDeg: number) {
+  const angle = toRadians(wrap360(wind.fromDeg - headingDeg));
+  // A calm has no direction, so neither have its gusts.
+  const across = wind.meanKt === 0 ? 0 : Math.abs(Math.sin(angle));
+  return {
+    headwindKt: toTenth(wind.meanKt * Math.cos(angle)),
+    crossKt: toTenth(wind.meanKt * across),
+    gustCrossKt: wind.gustKt === null ? null : toTenth(wind.gustKt * across),
+    fromRight: angle < Math.PI,
+  };
+}
+
+/** The ends of a runway that may be used, first end first. */
+export function endWinds(runway: UsableRunway, wind: Wind): EndWind[] {
+  const { headingTrueDeg, headingEstimated, use } = runway;
+  const { headwindKt, crossKt, gustCrossKt, fromRight } = windComponents(wind, headingTrueDeg);
+  const [first, second] = endNames(runway.designator);
+
+  const end = (name: string, turnDeg: number, headKt: number, right: boolean): EndWind => ({
+    name,
+    headingTrueDeg: wrap360(headingTrueDeg + turnDeg),
+    headingEstimated,
+    use,
+    headwindKt: headKt + 0,
+    tailKt: Math.max(0, Math.round(-headKt)),
+    crossKt,
+    gustCrossKt,
+    crossFrom: crossKt === 0 ? null : right ? 'right' : 'left',
+  });
+
+  switch (use) {
+    case 'firstOnly':
+      return [end(first, 0, headwindKt, fromRight)];
+    case 'inAndOut':
+      // A headwind on landing is a tailwind on take-off, so the worse of the two counts.
+      return [end(first, 0, -Math.abs(headwindKt), fromRight)];
+    case 'either':
+      return [end(first, 0, headwindKt, fromRight), end(second, 180, -headwindKt, !fromRight)];
+  }
+}
+
+/** Within the tailwind limit if any end is; then least crosswind, most headwind, first listed. */
+export function bestEnd(ends: EndWind[], maxTailKt: number): EndWind | null {
+  const allowed = ends.filter(end => end.tailKt <= maxTailKt);
+  const candidates = allowed.length > 0 ? allowed : [...ends];
+  return candidates.sort((a, b) => a.crossKt - b.crossKt || b.headwindKt - a.headwindKt)[0] ?? null;
+}

@@ -1,0 +1,62 @@
+import { leadingCheck, type HourResult } from './judgeHour';
+import type { Instant, Light, LocalDate, SlotName } from './model';
+import type { RuleId } from './rules';
+import { worstFirst } from './severity';
+
+const MIDDAY_FROM_HOUR = 11;
+const AFTERNOON_FROM_HOUR = 14;
+
+export type UnknownReason = 'expired' | 'notCovered' | 'noDaylight';
+
+export interface SlotHour extends HourResult {
+  /** 60 minutes on, or at a dusk within the hour. */
+  end: Instant;
+  isOver: boolean;
+}
+
+interface SlotPlace {
+  date: LocalDate;
+  slot: SlotName;
+  /** Its daylight has passed. */
+  isOver: boolean;
+}
+
+export interface JudgedSlot extends SlotPlace {
+  color: Exclude<Light, 'unknown'>;
+  drivingRule: RuleId | null;
+  hours: SlotHour[];
+  /** The hour that sets the light or, in a green slot, comes closest to a limit. */
+  worstHour: SlotHour;
+}
+
+export interface UnknownSlot extends SlotPlace {
+  color: 'unknown';
+  drivingRule: null;
+  hours: SlotHour[];
+  reason: UnknownReason;
+}
+
+export type SlotResult = JudgedSlot | UnknownSlot;
+
+export const slotOfHour = (localHour: number): SlotName =>
+  localHour < MIDDAY_FROM_HOUR
+    ? 'morning'
+    : localHour < AFTERNOON_FROM_HOUR
+      ? 'midday'
+      : 'afternoon';
+
+/** A slot takes its worst hour, past ones included; of equals, the earliest. `hours` is not empty. */
+export function judgedSlot(place: SlotPlace, hours: SlotHour[]): JudgedSlot {
+  const worstHour = hours.reduce((worst, hour) =>
+    worstFirst(leadingCheck(hour), leadingCheck(worst)) < 0 ? hour : worst,
+  );
+  return { ...place, color: worstHour.color, drivingRule: worstHour.drivingRule, hours, worstHour };
+}
+
+export const unknownSlot = (place: SlotPlace, reason: UnknownReason): UnknownSlot => ({
+  ...place,
+  color: 'unknown',
+  drivingRule: null,
+  hours: [],
+  reason,
+});

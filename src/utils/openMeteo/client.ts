@@ -1,0 +1,59 @@
+import axios, { type AxiosError } from 'axios';
+import type { HourForecast, Position } from '../flying/model';
+import { ForecastFailure, type FailureKind } from './failure';
+import { forecastQuery } from './request';
+import { parseForecast } from './response';
+
+const TIMEOUT_MS = 15_000;
+/** A real reply is about 15 kB. */
+const LARGEST_BODY_BYTES = 1_000_000;
+
+function kindOf({ code, response }: AxiosError): FailureKind {
+  if (code === 'ERR_CANCELED') {
+    return 'tooLarge';
+  }
+  if (code === 'ETIMEDOUT' || code === 'ECONNABORTED') {
+    return 'timeout';
+  }
+  if (!response || response.status < 300) {
+    return 'unreachable';
+  }
+  if (response.status === 429) {
+    return 'rateLimited';
+  }
+  return response.status >= 500 ? 'serverError' : 'refused';
+}
+
+async function download(url: string, position: Position): Promise<string> {
+  // axios ignores `maxContentLength` over XHR, which phones and browsers use.
+  const oversize = new AbortController();
+  const { data } = await axios
+    .get<string>(url, {
+      params: forecastQuery(position),
+      timeout: TIMEOUT_MS,
+      responseType: 'text',
+      withCredentials: false,
+      signal: oversize.signal,
+      onDownloadProgress: ({ loaded }) => loaded > LARGEST_BODY_BYTES && oversize.abort(),
+    })
+    .catch((error: AxiosError) => {
+      throw new ForecastFailure(kindOf(error), error.message);
+    });
+  if (data.length > LARGEST_BODY_BYTES) {
+    throw new ForecastFailure('tooLarge', `${data.length} characters`);
+  }
+  return data;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    // The service answers 200 and then breaks off when it fails while streaming.
+    throw new ForecastFailure('notJson', String(error));
+  }
+}
+
+/** Rejects with a `ForecastFailure`. */
+export const fetchForecast = async (url: string, position: Position): Promise<HourForecast[]> =>
+  parseForecast(parseJson(await download(url, position)));
