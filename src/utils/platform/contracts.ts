@@ -1,3 +1,4 @@
+import type { DetailTable, SearchTable } from '../catalogue/tables';
 import type { AlertRule } from '../flying/model';
 import type { WidgetSnapshot } from '../widget/snapshotShape';
 
@@ -53,4 +54,10 @@ export interface Widget {
 export interface BackgroundRefresh {
   /** Called once at start-up, outside React. The system decides when `check` runs. */
   register(check: () => Promise<void>): void;
+}
+
+/** Nothing is read before it is asked for, so launch and background checks never pay for it. */
+export interface CatalogueFiles {
+  searchTable(): Promise<SearchTable>;
+  detailTable(): Promise<DetailTable>;
 }
