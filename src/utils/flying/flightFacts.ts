@@ -9,17 +9,16 @@ const clockMs = (clock: LocalClock) => Date.parse(`1970-01-01T${clock}Z`);
 export const flightDurationMs = ({ takeoff, landing }: Pick<Flight, 'takeoff' | 'landing'>) =>
   (clockMs(landing) - clockMs(takeoff) + DAY_MS) % DAY_MS;
 
-/** Null when the airfield has no such runway end with a heading. */
+/** Null unless the wind is known and the airfield has that runway end, with a heading. */
 export function crosswindOnKt(
-  airfield: Airfield,
+  airfield: Airfield | undefined,
   endName: string,
-  fromDeg: number,
-  meanKt: number,
+  fromDeg: number | null,
+  meanKt: number | null,
 ): number | null {
-  const headingDeg =
-    airfield.runways.find(runway => endNames(runway.designator).includes(endName))
-      ?.headingTrueDeg ?? null;
-  return headingDeg === null
+  const runway = airfield?.runways.find(({ designator }) => endNames(designator).includes(endName));
+  const headingDeg = runway?.headingTrueDeg ?? null;
+  return headingDeg === null || fromDeg === null || meanKt === null
     ? null
     : windComponents({ fromDeg, meanKt, gustKt: null }, headingDeg).crossKt;
 }

@@ -16,7 +16,7 @@ export interface HourResult {
   /** The red and yellow ones among `checks`. */
   findings: Finding[];
   /** What the next hour brings, when `worsening` fired. */
-  coming: Finding | null;
+  coming: { hour: HourResult; finding: Finding } | null;
   /** One end, such as "27". */
   bestRunway: string | null;
   headwindKt: number | null;
@@ -63,7 +63,7 @@ export function judgeHourBefore(
     failures,
     checks,
     findings,
-    coming: failures.includes('worsening') ? trouble! : null,
+    coming: failures.includes('worsening') ? { hour: next!, finding: trouble! } : null,
     bestRunway: best && best.name,
     headwindKt: best && best.headwindKt,
     crossKt: best && best.crossKt,

@@ -61,3 +61,17 @@ export interface CatalogueFiles {
   searchTable(): Promise<SearchTable>;
   detailTable(): Promise<DetailTable>;
 }
+
+export interface Network {
+  /** Reports the state at once and on every change, without asking any server. Returns the way to stop. */
+  watch(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface Device {
+  /** A tag such as "es-AR". */
+  locale(): string;
+  /** How much larger than normal the reader has set text: 2 is 200%. */
+  textScale(): number;
+  /** A font size or line height that follows that setting. */
+  textSize(points: number): number;
+}

@@ -1,0 +1,66 @@
+// Not a library: geo-coordinates-parser and coordinate-parser want both coordinates in one string,
+// and geodesy reads neither a decimal comma nor 401406N, and lets 75 minutes through.
+import { plainText } from './typedNumber';
+
+export type Axis = 'lat' | 'lon';
+export type CoordinateProblem = 'notCoordinate' | 'signAndLetter' | 'wrongLetter' | 'overSixty';
+
+/** O is Spanish for west (oeste). */
+const SIGNS: Record<Axis, Record<string, 1 | -1>> = {
+  lat: { N: 1, S: -1 },
+  lon: { E: 1, W: -1, O: -1 },
+};
+
+const SHAPE = /^([-+]?) *([NSEWO]?) *([\d.,°'" :]+?) *([NSEWO]?)$/;
+
+/** The charts' run-together form: 4014N, 401406N, 0040134W, 401406.5N. */
+const COMPACT: Record<Axis, RegExp> = {
+  lat: /^(\d{2})(\d{2})(\d{2})?(\.\d+)?$/,
+  lon: /^(\d{2}|\d{3})(\d{2})(\d{2})?(\.\d+)?$/,
+};
+
+/** Degrees, then minutes and seconds if given. Null unless only the last has decimals and any marks are in order. */
+function partsOf(body: string, axis: Axis, hasLetter: boolean): number[] | null {
+  const compact = hasLetter && COMPACT[axis].exec(body);
+  if (compact) {
+    const [, degrees, minutes, seconds, decimals = ''] = compact;
+    return (seconds ? [degrees, minutes, seconds + decimals] : [degrees, minutes + decimals]).map(
+      Number,
+    );
+  }
+  const spaced = /^([\d.]+) *(?:°|(?:[°: ] *([\d.]+) *(?:'|(?:[': ] *([\d.]+) *"?))?))?$/.exec(
+    body,
+  );
+  const parts = spaced?.slice(1).filter(Boolean).map(Number);
+  return parts && !parts.some(Number.isNaN) && parts.slice(0, -1).every(Number.isInteger)
+    ? parts
+    : null;
+}
+
+/** Decimal degrees, north and east positive. The range is the caller's to check. */
+export function parseTypedCoordinate(text: string, axis: Axis): number | CoordinateProblem {
+  // Before `plainText`, which would turn º into the letter o and ´ into a space.
+  const marked = text
+    .replace(/[º˚]/g, '°')
+    .replace(/[’‘′´`]/g, "'")
+    .replace(/''|[”“″]/g, '"');
+  const [, sign, before, body, after] = SHAPE.exec(plainText(marked).replace(/\s+/g, ' ')) ?? [];
+  const letter = before || after;
+  const parts =
+    body && !(before && after) && partsOf(body.replace(/,/g, '.'), axis, Boolean(letter));
+  if (!parts) {
+    return 'notCoordinate';
+  }
+  if (letter && sign) {
+    return 'signAndLetter';
+  }
+  const direction = letter ? SIGNS[axis][letter] : sign === '-' ? -1 : 1;
+  if (!direction) {
+    return 'wrongLetter';
+  }
+  const [degrees = 0, minutes = 0, seconds = 0] = parts;
+  if (minutes >= 60 || seconds >= 60) {
+    return 'overSixty';
+  }
+  return Number((direction * (degrees + minutes / 60 + seconds / 3600)).toFixed(6)) + 0;
+}

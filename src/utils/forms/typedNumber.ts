@@ -1,0 +1,40 @@
+export type NumberProblem = 'notNumber' | 'ambiguous' | 'notWhole';
+
+/** Without case, odd widths, typographic minus signs or outer spaces. */
+export const plainText = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/[−–—‐]/g, '-')
+    .trim()
+    .toUpperCase();
+
+const GROUPED_THOUSANDS = /^[-+]?[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
+const DECIMAL = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
+
+/**
+ * How three digits after a point or comma are read. Feet are `whole`, so 1.500 is fifteen hundred;
+ * a frequency is `fine`, so 123.500 is a decimal; for a `plain` number it could be either.
+ */
+export type NumberKind = 'whole' | 'plain' | 'fine';
+
+/** Takes a point or a comma for the decimals, and the field's own unit after the number. */
+export function parseTypedNumber(
+  text: string,
+  kind: NumberKind,
+  unitSymbol = '',
+): number | NumberProblem {
+  const typed = plainText(text.replace('º', '°'));
+  const symbol = unitSymbol.toUpperCase();
+  const digits = (symbol && typed.endsWith(symbol) ? typed.slice(0, -symbol.length) : typed)
+    .trim()
+    .replace(/^([-+]) +/, '$1');
+
+  if (kind !== 'fine' && GROUPED_THOUSANDS.test(digits)) {
+    return kind === 'whole' ? Number(digits.replace(/[.,' ]/g, '')) : 'ambiguous';
+  }
+  if (!DECIMAL.test(digits)) {
+    return 'notNumber';
+  }
+  const value = Number(digits.replace(',', '.')) + 0;
+  return kind === 'whole' && !Number.isInteger(value) ? 'notWhole' : value;
+}

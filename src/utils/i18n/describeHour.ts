@@ -1,0 +1,154 @@
+import { isHighDensityAltitude } from '../flying/densityAltitude';
+import type { HourResult } from '../flying/judgeHour';
+import type { Airfield } from '../flying/model';
+import type { RuleId } from '../flying/rules';
+import type { EndWind } from '../flying/runwayWind';
+import type { SlotHour } from '../flying/slots';
+import type { Quantity } from '../flying/units';
+import { explainFinding, figuresOf } from './explainFinding';
+import { DASH, uncapitalised, type Format } from './format';
+
+/** A labelled value with small print under it. */
+export interface Fact {
+  label: string;
+  value: string;
+  notes?: (string | false | null | undefined)[];
+  emphasised?: boolean;
+}
+
+/** A value that set a colour is shown with the decimals that its finding gives it. */
+function reading(
+  format: Format,
+  hour: HourResult,
+  rule: RuleId,
+  quantity: Quantity,
+  stored: number | null,
+): string {
+  const finding = hour.findings.find(candidate => candidate.rule === rule);
+  return (finding && figuresOf(format, finding, hour)?.value) ?? format.amount(quantity, stored);
+}
+
+/** Runway, head- or tailwind, and crosswind. */
+export function runwayFacts(format: Format, hour: HourResult, end: EndWind | null): Fact[] {
+  const { t } = format;
+  if (!end) {
+    return (['runway', 'headwind', 'crosswind'] as const).map(name => ({
+      label: t(`detail.${name}`),
+      value: DASH,
+    }));
+  }
+  const speed = (rule: RuleId, kt: number) =>
+    end === hour.conditions.best
+      ? reading(format, hour, rule, 'speed', kt)
+      : format.amount('speed', kt);
+  const degrees = format.degrees(end.headingTrueDeg);
+  const fromBehind = end.tailKt > 0;
+  return [
+    {
+      label: t('detail.runway'),
+      value: end.name,
+      notes: [
+        t(end.headingEstimated ? 'detail.estimatedHeading' : 'detail.trueDirection', { degrees }),
+      ],
+    },
+    {
+      label: t(fromBehind ? 'detail.tailwind' : 'detail.headwind'),
+      value: fromBehind
+        ? speed('tailwind', end.tailKt)
+        : format.amount('speed', Math.max(0, end.headwindKt)),
+      notes: [fromBehind && end.use === 'inAndOut' && t('detail.onTakeoff')],
+    },
+    {
+      label: t('detail.crosswind'),
+      value: speed('crosswind', end.crossKt),
+      notes: end.crossFrom
+        ? [
+            t(`detail.${end.crossFrom}`),
+            end.gustCrossKt !== null &&
+              t('detail.inGust', { value: speed('gustCrosswind', end.gustCrossKt) }),
+          ]
+        : [],
+    },
+  ];
+}
+
+/** Everything that an hour's block says, in the pilot's language and units. */
+export function describeHour(format: Format, hour: SlotHour, { timeZone, elevationFt }: Airfield) {
+  const { t } = format;
+  const { forecast, gustKt, baseFt, baseEstimated, best } = hour.conditions;
+  const { windKt, windDirDeg, visM } = forecast;
+
+  const direction =
+    windDirDeg === null ? DASH : t('detail.trueDirection', { degrees: format.degrees(windDirDeg) });
+  const wind =
+    windKt === 0
+      ? t('detail.calm')
+      : `${direction} ${reading(format, hour, 'mean', 'speed', windKt)}`;
+  const gust = t('detail.gusting', { value: reading(format, hour, 'gust', 'speed', gustKt) });
+
+  const { densityAltFt } = hour;
+  const densityAltitude = format.amount(
+    'height',
+    densityAltFt && Math.round(densityAltFt / 100) * 100,
+  );
+  const isThin = densityAltFt !== null && isHighDensityAltitude(densityAltFt, elevationFt!);
+  const isEstimate = baseEstimated && baseFt !== null;
+  const visKm = visM === null ? null : visM / 1000;
+
+  const facts: Fact[] = [
+    ...runwayFacts(format, hour, best),
+    { label: t('detail.lowCloud'), value: format.amount('percent', forecast.lowCloudPct) },
+    { label: t('detail.base'), value: (isEstimate ? '≈' : '') + format.amount('height', baseFt) },
+    {
+      label: t('detail.visibility'),
+      value: hour.failures.includes('visibility')
+        ? reading(format, hour, 'visibility', 'visibility', visKm)
+        : format.amount('visibility', visKm, (visKm ?? 0) >= 20 ? 0 : 1),
+    },
+    { label: t('detail.precipitation'), value: format.amount('precipitation', forecast.precipMm) },
+    {
+      label: t('detail.temperature'),
+      value: reading(format, hour, 'icing', 'temperature', forecast.tempC),
+    },
+    { label: t('detail.densityAltitude'), value: densityAltitude, emphasised: isThin },
+  ];
+
+  return {
+    time: format.clock(hour.time, timeZone),
+    wind,
+    gust,
+    facts,
+    findings: hour.findings.map(finding => ({
+      finding,
+      ...explainFinding(format, finding, hour, timeZone),
+    })),
+    thinAir: isThin ? t('detail.thinAir', { value: densityAltitude }) : null,
+  };
+}
+
+/** All that an hour's block says, for a screen reader: the verdict first, then the readings. */
+export function spokenHour(
+  format: Format,
+  hour: SlotHour,
+  words: ReturnType<typeof describeHour>,
+  setsLight: boolean,
+): string {
+  const { t } = format;
+  const readings = [
+    words.wind,
+    words.gust,
+    ...words.facts.map(({ label, value, notes = [] }) =>
+      [label, value, ...notes].filter(Boolean).join(' '),
+    ),
+  ];
+  return [
+    `${words.time}: ${uncapitalised(t(`light.${hour.color}`))}.`,
+    hour.isOver && t('today.over'),
+    setsLight && `${t('detail.setsLight')}:`,
+    ...words.findings.map(({ heading, why }) => `${heading}. ${why}`),
+    `${readings.join(', ').replaceAll(DASH, t('detail.noValue'))}.`,
+    words.thinAir,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,23 @@
+import { MMKVLoader } from 'react-native-mmkv-storage';
+import type { KeyValueStorage } from './contracts';
+
+const mmkv = new MMKVLoader().withInstanceID('airfield-go-no-go').disableIndexing().initialize();
+
+export const storage: KeyValueStorage = {
+  read: key => mmkv.getString(key) ?? null,
+  write(key, value) {
+    if (!mmkv.setString(key, value)) {
+      throw new Error(`MMKV did not store ${key}`);
+    }
+  },
+  remove(key) {
+    mmkv.removeItem(key);
+  },
+  clear() {
+    if (!mmkv.clearStore()) {
+      throw new Error('MMKV was not cleared');
+    }
+  },
+  // The app and its background task share one JavaScript runtime.
+  onOutsideChange: () => () => {},
+};

@@ -1,0 +1,11 @@
+/** Sizes past which input is refused. All are well above what a pilot brings. */
+export const MOST = {
+  airfields: 100,
+  runways: 20,
+  frequencies: 50,
+  routes: 200,
+  routeStops: 10,
+  flights: 10_000,
+  nameLength: 120,
+  notesLength: 5000,
+};

@@ -1,0 +1,24 @@
+import type { WidgetSlot, WidgetSnapshot } from './snapshotShape';
+
+/** What a widget shows at a moment. The Kotlin and Swift widgets make the same choice. */
+export function widgetFace(
+  snapshot: WidgetSnapshot,
+  nowMs: number,
+): { status: string; slots: WidgetSlot[] } {
+  const day = snapshot.days.find(({ start, end }) => start <= nowMs && nowMs < end);
+  if (!day || nowMs > snapshot.expiresAt) {
+    return {
+      status: snapshot.expiredLabel,
+      slots: snapshot.days[0]!.slots.map(({ name }) => ({
+        name,
+        color: 'unknown',
+        reason: '',
+        spoken: name,
+      })),
+    };
+  }
+  return {
+    status: nowMs > snapshot.staleAt ? snapshot.staleLabel : snapshot.updatedLabel,
+    slots: day.slots,
+  };
+}
