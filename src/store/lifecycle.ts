@@ -1,0 +1,42 @@
+import { backgroundRefresh } from '../utils/platform/backgroundRefresh';
+import { notifier } from '../utils/platform/notifier';
+import { storage } from '../utils/platform/storage';
+import { readAlertLog, reportAlertFailure } from './alerts';
+import { forgetLoadedForecasts } from './forecasts';
+import { readPilot } from './pilotRecord';
+import { publishWidget } from './publishWidget';
+import { backgroundCheck, refresh } from './refresh';
+import { blankState, showToast, store } from './state';
+
+/** Takes up what is stored now, in place of what was read before. */
+export function reload() {
+  forgetLoadedForecasts();
+  store.setState({ ...readPilot(), alertLog: readAlertLog(), logbook: null, nowMs: Date.now() });
+}
+
+/** Runs before any screen, and in Android's headless task, which has none. */
+export function launch() {
+  store.setState(blankState());
+  reload();
+  backgroundRefresh.register(backgroundCheck);
+}
+
+export function setConnected(isConnected: boolean) {
+  const hasReconnected = isConnected && !store.getState().isConnected;
+  store.setState({ isConnected });
+  if (hasReconnected) {
+    refresh();
+  }
+}
+
+export function clearAllData() {
+  try {
+    storage.clear();
+    store.setState(({ isConnected }) => ({ ...blankState(), isConnected }));
+  } catch {
+    showToast('storage.clearFailed');
+  }
+  reload();
+  publishWidget();
+  notifier.cancelAll().catch(reportAlertFailure);
+}
