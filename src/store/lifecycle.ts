@@ -3,6 +3,7 @@ import { notifier } from '../utils/platform/notifier';
 import { storage } from '../utils/platform/storage';
 import { readAlertLog, reportAlertFailure } from './alerts';
 import { forgetLoadedForecasts } from './forecasts';
+import { readLogbook } from './logbook';
 import { readPilot } from './pilotRecord';
 import { publishWidget } from './publishWidget';
 import { backgroundCheck, refresh } from './refresh';
@@ -11,7 +12,10 @@ import { blankState, showToast, store } from './state';
 /** Takes up what is stored now, in place of what was read before. */
 export function reload() {
   forgetLoadedForecasts();
-  store.setState({ ...readPilot(), alertLog: readAlertLog(), logbook: null, nowMs: Date.now() });
+  store.setState({ ...readPilot(), alertLog: readAlertLog(), nowMs: Date.now() });
+  if (store.getState().logbook) {
+    readLogbook();
+  }
 }
 
 /** Runs before any screen, and in Android's headless task, which has none. */

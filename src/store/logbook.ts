@@ -7,11 +7,7 @@ import { persist, store, withEntry } from './state';
 
 const KEY = 'logbook';
 
-export function loadLogbook(): Logbook {
-  const loaded = store.getState().logbook;
-  if (loaded) {
-    return loaded;
-  }
+export function readLogbook(): Logbook {
   const reading = readPreciousRecord(KEY, logbookSchema);
   const logbook =
     reading.status === 'whole'
@@ -23,6 +19,8 @@ export function loadLogbook(): Logbook {
   store.setState({ logbook, logbookTrouble: troubleOf(reading) });
   return logbook;
 }
+
+export const loadLogbook = () => store.getState().logbook ?? readLogbook();
 
 function saveLogbook(change: Partial<Logbook>): boolean {
   const logbook = { ...loadLogbook(), ...change };

@@ -51,5 +51,14 @@ export function weekAt(airfield: Airfield, nowMs: number): LocalDay[] {
   return days;
 }
 
+/** The slot that holds the forecast hour in which a moment lies. */
+export function slotAt(ms: number, timeZone: string): { date: LocalDate; slot: SlotName } {
+  const startMs = hourStart(ms);
+  return {
+    date: localDate(startMs, timeZone),
+    slot: slotOfHour((wallClockMs(startMs, timeZone) % DAY_MS) / HOUR_MS),
+  };
+}
+
 const endOfHour = (startMs: number, dusksMs: number[]) =>
   Math.min(startMs + HOUR_MS, dusksMs.find(duskMs => duskMs >= startMs) ?? Infinity);

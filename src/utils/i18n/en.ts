@@ -13,6 +13,7 @@ export const en = {
     remove: 'Remove',
     retry: 'Try again',
     understood: 'Understood',
+    cannotUndo: 'This cannot be undone.',
   },
   tab: { Today: 'Today', Route: 'Route', Logbook: 'Logbook', Settings: 'Settings' },
   light: { green: 'Green', yellow: 'Yellow', red: 'Red', unknown: 'Unknown' },
@@ -101,7 +102,6 @@ export const en = {
     left: 'from the left',
     right: 'from the right',
     inGust: '{{value}} in gusts',
-    estimated: 'estimated',
     estimatedHeading: '≈{{degrees}}, estimated',
     onTakeoff: 'on take-off or landing',
     lowCloud: 'Low cloud',
@@ -115,8 +115,6 @@ export const en = {
     allChecks: 'Your six limits',
     allEnds: 'Wind on each runway',
     bestEnd: 'best',
-    limit: 'limit {{value}}',
-    minimum: 'minimum {{value}}',
     notChecked: 'Cannot be checked: a value is missing.',
     fewClouds: 'Too little low cloud to have a base.',
     enterRunway: 'Enter the runway',
@@ -190,6 +188,7 @@ export const en = {
     deleteQuestion: 'Delete {{name}}?',
     deleteEffect:
       'Its forecast and alerts go with it, and routes through it become invalid. Logged flights stay.',
+    position: 'Position',
   },
   limits: {
     title: 'Your limits',
@@ -243,7 +242,7 @@ export const en = {
     invalid: 'Invalid: one of its airfields was deleted.',
     deletedAirfield: 'Deleted airfield',
     name: 'Name',
-    nameHint: 'Leave it empty to name the route after its ends.',
+    nameHint: 'Leave it empty to name the route after its airfields.',
     stops: 'Airfields, in order',
     addStop: 'Add a stop',
     addNamedStop: 'Add {{name}}',
@@ -282,6 +281,8 @@ export const en = {
     turnOn: 'Turn on',
     delete: 'Delete route',
     deleteQuestion: 'Delete this route?',
+    plan: 'Plan',
+    needAirfields: 'Save more airfields from Today to fly between them.',
   },
   logbook: {
     empty: 'No flights yet — log your first one',
@@ -310,7 +311,7 @@ export const en = {
     notes: 'Notes',
     delete: 'Delete flight',
     deleteQuestion: 'Delete this flight?',
-    cannotUndo: 'This cannot be undone.',
+    needAirfield: 'Add an airfield from Today first.',
   },
   suggest: {
     title: 'Suggest limits',
@@ -321,6 +322,7 @@ export const en = {
     heldByStep: 'A limit rises by at most 20% at a time.',
     accept: 'Accept',
     dismiss: 'Dismiss',
+    leaveOut: 'Leave a line out.',
   },
   alerts: {
     title: 'Alerts',
@@ -342,6 +344,7 @@ export const en = {
     opened: '{{slot}}: {{light}}, {{reason}}',
     withdrawn: '{{slot}}: now red, {{reason}}',
     failed: 'An alert could not be shown or withdrawn.',
+    enable: 'Alert me',
   },
   widget: {
     title: 'Widget',
@@ -369,6 +372,7 @@ export const en = {
     clearEffect:
       'Your airfields, limits, routes, logbook, alerts and settings will be erased from this device. This cannot be undone.',
     clearConfirm: 'Erase everything',
+    display: 'Display',
   },
   about: {
     title: 'About',
@@ -408,6 +412,5 @@ export const en = {
   crash: {
     title: 'This screen failed',
     body: 'Your saved data is not affected.',
-    leave: 'Back to the start',
   },
 };

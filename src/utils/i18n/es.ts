@@ -14,6 +14,7 @@ export const es: typeof en = {
     remove: 'Quitar',
     retry: 'Reintentar',
     understood: 'Entendido',
+    cannotUndo: 'No se puede deshacer.',
   },
   tab: { Today: 'Hoy', Route: 'Ruta', Logbook: 'Diario', Settings: 'Ajustes' },
   light: { green: 'Verde', yellow: 'Amarillo', red: 'Rojo', unknown: 'Desconocido' },
@@ -102,7 +103,6 @@ export const es: typeof en = {
     left: 'por la izquierda',
     right: 'por la derecha',
     inGust: '{{value}} en racha',
-    estimated: 'estimada',
     estimatedHeading: '≈{{degrees}}, estimado',
     onTakeoff: 'al despegar o aterrizar',
     lowCloud: 'Nubes bajas',
@@ -117,8 +117,6 @@ export const es: typeof en = {
     allChecks: 'Tus seis límites',
     allEnds: 'Viento en cada pista',
     bestEnd: 'la mejor',
-    limit: 'límite {{value}}',
-    minimum: 'mínimo {{value}}',
     notChecked: 'No se puede comprobar: falta un dato.',
     fewClouds: 'Hay muy pocas nubes bajas para tener base.',
     enterRunway: 'Indicar la pista',
@@ -192,6 +190,7 @@ export const es: typeof en = {
     deleteQuestion: '¿Eliminar {{name}}?',
     deleteEffect:
       'Se borran también su previsión y sus alertas, y las rutas que pasan por él dejan de ser válidas. Los vuelos anotados se conservan.',
+    position: 'Posición',
   },
   limits: {
     title: 'Tus límites',
@@ -245,7 +244,7 @@ export const es: typeof en = {
     invalid: 'No válida: se eliminó uno de sus aeródromos.',
     deletedAirfield: 'Aeródromo eliminado',
     name: 'Nombre',
-    nameHint: 'Déjalo vacío para nombrarla por sus extremos.',
+    nameHint: 'Déjalo vacío para nombrarla por sus aeródromos.',
     stops: 'Aeródromos, en orden',
     addStop: 'Añadir una escala',
     addNamedStop: 'Añadir {{name}}',
@@ -284,6 +283,8 @@ export const es: typeof en = {
     turnOn: 'Activar',
     delete: 'Eliminar ruta',
     deleteQuestion: '¿Eliminar esta ruta?',
+    plan: 'Plan',
+    needAirfields: 'Guarda más aeródromos desde Hoy para volar entre ellos.',
   },
   logbook: {
     empty: 'Aún no hay vuelos: anota el primero',
@@ -312,7 +313,7 @@ export const es: typeof en = {
     notes: 'Notas',
     delete: 'Eliminar vuelo',
     deleteQuestion: '¿Eliminar este vuelo?',
-    cannotUndo: 'No se puede deshacer.',
+    needAirfield: 'Añade antes un aeródromo desde Hoy.',
   },
   suggest: {
     title: 'Sugerir límites',
@@ -323,6 +324,7 @@ export const es: typeof en = {
     heldByStep: 'Un límite sube como mucho un 20 % cada vez.',
     accept: 'Aceptar',
     dismiss: 'Descartar',
+    leaveOut: 'Deja fuera alguna línea.',
   },
   alerts: {
     title: 'Alertas',
@@ -346,6 +348,7 @@ export const es: typeof en = {
     opened: '{{slot}}: {{light}}, {{reason}}',
     withdrawn: '{{slot}}: ahora rojo, {{reason}}',
     failed: 'No se pudo mostrar o retirar una alerta.',
+    enable: 'Avisarme',
   },
   widget: {
     title: 'Widget',
@@ -373,6 +376,7 @@ export const es: typeof en = {
     clearEffect:
       'Se borrarán de este dispositivo tus aeródromos, límites, rutas, diario, alertas y ajustes. No se puede deshacer.',
     clearConfirm: 'Borrarlo todo',
+    display: 'Pantalla',
   },
   about: {
     title: 'Acerca de',
@@ -412,6 +416,5 @@ export const es: typeof en = {
   crash: {
     title: 'Esta pantalla ha fallado',
     body: 'Tus datos guardados no se han visto afectados.',
-    leave: 'Volver al inicio',
   },
 };

@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { SPACE } from '../utils/theme/spacing';
+import { outlined } from '../utils/theme/surfaces';
+import { Labelled, type LabelProps } from './Labelled';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> extends LabelProps {
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** One of a few, all in sight. */
+export function Choice<Value>({ options, value, onChange, ...labels }: Props<Value>) {
+  const theme = useTheme();
+  return (
+    <Labelled {...labels}>
+      <Row wrap role="radiogroup" aria-label={labels.label}>
+        {options.map(option => {
+          const isChosen = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.option,
+                outlined(theme),
+                isChosen && { backgroundColor: theme.accent, borderColor: theme.accent },
+              ]}
+            >
+              <Text bold={isChosen} color={isChosen ? theme.bg : theme.text}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+});

@@ -1,0 +1,87 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormat } from '../hooks/useFormat';
+import { useGoBack } from '../hooks/useGoBack';
+import { Button } from './Button';
+import { ConfirmButton } from './ConfirmButton';
+import { Dialog } from './Dialog';
+import { ErrorText } from './Labelled';
+import { Page, Screen } from './Screen';
+
+interface Props<Values extends FieldValues, Result> {
+  title: string;
+  place?: 'pushed' | 'first';
+  form: UseFormReturn<Values, unknown, Result>;
+  /** False keeps the screen and what was typed. */
+  onSave(result: Result): boolean;
+  deletion?: { label: string; question: string; effect: string; onDelete(): boolean };
+  /** Where to go once saved or deleted, if not back. */
+  onDone?(): void;
+  children: ReactNode;
+}
+
+/** A form with Save at its foot, which asks before anything typed is lost. */
+export function FormScreen<Values extends FieldValues, Result>({
+  title,
+  place,
+  form,
+  onSave,
+  deletion,
+  onDone,
+  children,
+}: Props<Values, Result>) {
+  const { t } = useFormat();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { isDirty, errors } = form.formState;
+  const [isDone, setDone] = useState(false);
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !isDone, ({ data }) => setHeldBack(data.action));
+  // Left in an effect, so that the guard above is lifted first.
+  const leave = useEffectEvent(onDone ?? goBack);
+  useEffect(() => {
+    if (isDone) {
+      leave();
+    }
+  }, [isDone]);
+
+  const footer = (
+    <>
+      {Object.keys(errors).length > 0 && <ErrorText message={t('form.checkFields')} />}
+      <Button
+        primary
+        label={t('action.save')}
+        onPress={form.handleSubmit(result => setDone(onSave(result)))}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={title} place={place} footer={footer}>
+        <Page>
+          {children}
+          {deletion && (
+            <ConfirmButton
+              {...deletion}
+              confirmLabel={t('action.delete')}
+              onConfirm={() => setDone(deletion.onDelete())}
+            />
+          )}
+        </Page>
+      </Screen>
+      {heldBack && (
+        <Dialog
+          question={t('form.discardQuestion')}
+          effect={t('form.discardEffect')}
+          confirmLabel={t('form.discard')}
+          cancelLabel={t('form.keepEditing')}
+          onConfirm={() => navigation.dispatch(heldBack)}
+          onClose={() => setHeldBack(null)}
+        />
+      )}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ViewStyle } from 'react-native';
+import type { Light } from '../flying/model';
+import type { Palette } from './palettes';
+import { RADIUS } from './spacing';
+
+export const outlined = (theme: Palette): ViewStyle => ({
+  borderColor: theme.line,
+  borderWidth: theme.borderWidth,
+  borderRadius: RADIUS,
+});
+
+export const panel = (theme: Palette): ViewStyle => ({
+  ...outlined(theme),
+  backgroundColor: theme.surface,
+});
+
+/** Filled with a light's colour; an unknown one is dashed. */
+export const lit = (theme: Palette, light: Light): ViewStyle => ({
+  ...outlined(theme),
+  backgroundColor: theme[light].fill,
+  borderColor: theme[light].edge,
+  borderStyle: light === 'unknown' ? 'dashed' : 'solid',
+});
+
+export const ruledAbove = (theme: Palette): ViewStyle => ({
+  borderTopColor: theme.line,
+  borderTopWidth: theme.borderWidth,
+});

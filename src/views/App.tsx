@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Text } from '../components/Text';
+import { Toast } from '../components/Toast';
+import { useAppState } from '../hooks/useAppState';
+import { useFormat } from '../hooks/useFormat';
+import { useKeepCurrent } from '../hooks/useKeepCurrent';
+import { useTheme } from '../hooks/useTheme';
+import { hideToast } from '../store/state';
+import { weatherSource } from '../utils/platform/weatherSource';
+import { COLUMN_WIDTH, SPACE } from '../utils/theme/spacing';
+import { Navigation } from './Navigation';
+
+const TOAST_MS = 6000;
+
+function CurrentToast() {
+  const { t } = useFormat();
+  const toast = useAppState(state => state.toast);
+  useEffect(() => {
+    const timer = toast ? setTimeout(hideToast, TOAST_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return toast && <Toast message={t(toast.key, toast.values)} />;
+}
+
+export function App() {
+  const theme = useTheme();
+  const { lang } = useFormat();
+  useKeepCurrent();
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: theme.bg }}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <View style={styles.column}>
+        {weatherSource.demoNotice && (
+          <Text
+            size="caption"
+            bold
+            color={theme.bg}
+            style={[styles.demo, { backgroundColor: theme.text }]}
+          >
+            {weatherSource.demoNotice[lang]}
+          </Text>
+        )}
+        <Navigation />
+        <CurrentToast />
+      </View>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  demo: { flexShrink: 0, padding: SPACE.xs, textAlign: 'center' },
+});

@@ -1,0 +1,58 @@
+import { useFieldArray } from 'react-hook-form';
+import { Button, IconButton } from '../../components/Button';
+import { FormText } from '../../components/FormFields';
+import { Section } from '../../components/Section';
+import { Columns } from '../../components/Columns';
+import { useFormat } from '../../hooks/useFormat';
+import type { AirfieldValues } from '../../utils/forms/airfieldForm';
+import { newId } from '../../utils/ids/newId';
+import { MOST } from '../../utils/settings/capacity';
+
+export function FrequencyFields() {
+  const { t } = useFormat();
+  const { fields, append, remove } = useFieldArray<AirfieldValues, 'frequencies', 'key'>({
+    name: 'frequencies',
+    keyName: 'key',
+  });
+  return (
+    <Section title={t('airfield.frequencies')}>
+      {fields.map(({ key }, index) => (
+        <Section
+          key={key}
+          boxed
+          title={t('airfield.frequency', { number: index + 1 })}
+          action={
+            <IconButton
+              icon="remove"
+              label={t('airfield.removeFrequency', { number: index + 1 })}
+              onPress={() => remove(index)}
+            />
+          }
+        >
+          <Columns>
+            <FormText
+              name={`frequencies.${index}.type`}
+              label={t('airfield.frequencyType')}
+              keyboard="code"
+            />
+            <FormText
+              name={`frequencies.${index}.mhz`}
+              label={t('airfield.frequencyMhz')}
+              keyboard="number"
+            />
+          </Columns>
+          <FormText
+            name={`frequencies.${index}.description`}
+            label={t('airfield.frequencyDescription')}
+          />
+        </Section>
+      ))}
+      <Button
+        icon="add"
+        label={t('airfield.addFrequency')}
+        disabled={fields.length >= MOST.frequencies}
+        onPress={() => append({ id: newId(), type: '', description: '', mhz: '' })}
+      />
+    </Section>
+  );
+}

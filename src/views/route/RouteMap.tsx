@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { Dialog } from '../../components/Dialog';
+import { RouteSketch } from '../../components/RouteSketch';
+import { TileMap } from '../../components/TileMap';
+import { Toggle } from '../../components/Toggle';
+import { useAppState } from '../../hooks/useAppState';
+import { useFormat } from '../../hooks/useFormat';
+import { changeSettings } from '../../store/pilot';
+import type { Position } from '../../utils/flying/model';
+
+/** The sketch; or, in a build that has them, map tiles, once the pilot has been told what that sends. */
+export function RouteMap({ stops }: { stops: Position[] }) {
+  const { t } = useFormat();
+  const isOn = useAppState(state => state.pilot.settings.onlineMap);
+  const isConnected = useAppState(state => state.isConnected);
+  const [isAsking, setAsking] = useState(false);
+
+  return (
+    <>
+      {TileMap && isOn && isConnected ? <TileMap stops={stops} /> : <RouteSketch stops={stops} />}
+      {TileMap && (
+        <Toggle
+          label={t('route.onlineMap')}
+          value={isOn}
+          onChange={on => (on ? setAsking(true) : changeSettings({ onlineMap: false }))}
+        />
+      )}
+      {isAsking && (
+        <Dialog
+          question={t('route.onlineMapQuestion')}
+          effect={t('route.onlineMapEffect')}
+          confirmLabel={t('route.turnOn')}
+          onConfirm={() => changeSettings({ onlineMap: true })}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+import { LightGlyph } from '../../components/LightGlyph';
+import { LimitBar } from '../../components/LimitBar';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../hooks/useTheme';
+import type { Finding } from '../../utils/flying/rules';
+import { RADIUS, SPACE } from '../../utils/theme/spacing';
+import { lit } from '../../utils/theme/surfaces';
+
+interface Props {
+  /** Undefined for a check that could not be made. */
+  finding?: Finding;
+  heading: string;
+  why: string;
+  setsLight?: boolean;
+}
+
+/** Only the pilot's own limits are drawn as bars. */
+const hasBar = (finding: Finding) => finding.ratio !== null || finding.rule === 'gustCrosswind';
+
+export function FindingLine({ finding, heading, why, setsLight }: Props) {
+  const theme = useTheme();
+  const { t } = useFormat();
+  const light = finding?.color ?? 'unknown';
+  const ink = setsLight ? theme[light].ink : theme.text;
+
+  return (
+    <Row
+      testID={setsLight ? 'sets-light' : undefined}
+      style={[styles.line, setsLight ? lit(theme, light) : { backgroundColor: theme.surface }]}
+    >
+      <LightGlyph light={light} size={20} onFill={setsLight} />
+      <Stack grow>
+        <Row wrap gap="none" style={styles.heading}>
+          <Text bold color={ink}>
+            {heading}
+          </Text>
+          {setsLight && (
+            <Text
+              size="caption"
+              bold
+              color={theme[light].fill}
+              style={[styles.tag, { backgroundColor: ink }]}
+            >
+              {t('detail.setsLight')}
+            </Text>
+          )}
+        </Row>
+        <Text size="small" color={ink}>
+          {why}
+        </Text>
+        {finding && hasBar(finding) && (
+          <LimitBar
+            value={finding.value!}
+            limit={finding.limit!}
+            margin={finding.margin}
+            ink={ink}
+          />
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start', padding: SPACE.sm, borderRadius: RADIUS },
+  heading: { justifyContent: 'space-between', columnGap: SPACE.sm },
+  tag: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, overflow: 'hidden' },
+});

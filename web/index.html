@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="referrer" content="no-referrer" />
+    <title>Airfield Go/No-Go</title>
+    <link rel="icon" href="../assets/icon.svg" />
+    <style>
+      @font-face {
+        font-family: AtkinsonHyperlegibleNext-Regular;
+        src: url('../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf');
+      }
+      @font-face {
+        font-family: AtkinsonHyperlegibleNext-Bold;
+        src: url('../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      #root {
+        display: flex;
+      }
+      svg {
+        flex-shrink: 0;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>
