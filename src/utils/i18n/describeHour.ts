@@ -115,6 +115,7 @@ export function describeHour(format: Format, hour: SlotHour, { timeZone, elevati
 
   return {
     time: format.clock(hour.time, timeZone),
+    light: t(`light.${hour.color}`) + (hour.isOver ? `, ${t('detail.hourOver')}` : ''),
     wind,
     gust,
     facts,
@@ -126,7 +127,7 @@ export function describeHour(format: Format, hour: SlotHour, { timeZone, elevati
   };
 }
 
-/** All that an hour's block says, for a screen reader: the verdict first, then the readings. */
+/** All that an hour's block says, for a screen reader: its heading as printed, its findings, its readings. */
 export function spokenHour(
   format: Format,
   hour: SlotHour,
@@ -134,16 +135,11 @@ export function spokenHour(
   setsLight: boolean,
 ): string {
   const { t } = format;
-  const readings = [
-    words.wind,
-    words.gust,
-    ...words.facts.map(({ label, value, notes = [] }) =>
-      [label, value, ...notes].filter(Boolean).join(' '),
-    ),
-  ];
+  const readings = words.facts.map(({ label, value, notes = [] }) =>
+    [label, value, ...notes].filter(Boolean).join(' '),
+  );
   return [
-    `${words.time}: ${uncapitalised(t(`light.${hour.color}`))}.`,
-    hour.isOver && t('today.over'),
+    `${words.time}: ${uncapitalised(words.light)}. ${words.wind}, ${words.gust}.`,
     setsLight && `${t('detail.setsLight')}:`,
     ...words.findings.map(({ heading, why }) => `${heading}. ${why}`),
     `${readings.join(', ').replaceAll(DASH, t('detail.noValue'))}.`,

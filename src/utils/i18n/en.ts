@@ -91,7 +91,7 @@ export const en = {
     noGoodHours: 'No hour left in this slot is within limits.',
     jumpTo: 'Go to {{time}}',
     setsLight: 'Sets the light',
-    hourOver: 'Over',
+    hourOver: 'past',
     calm: 'Calm',
     trueDirection: '{{degrees}} true',
     gusting: 'Gusts {{value}}',
@@ -116,7 +116,7 @@ export const en = {
     allEnds: 'Wind on each runway',
     bestEnd: 'best',
     notChecked: 'Cannot be checked: a value is missing.',
-    fewClouds: 'Too little low cloud to have a base.',
+    fewClouds: 'There is little low cloud, so a low estimate counts only as a risk of fog.',
     enterRunway: 'Enter the runway',
     editRunways: 'Edit the runways',
     estimateNote:

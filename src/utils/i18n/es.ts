@@ -92,7 +92,7 @@ export const es: typeof en = {
     noGoodHours: 'En esta franja no queda ninguna hora dentro de límites.',
     jumpTo: 'Ir a las {{time}}',
     setsLight: 'Determina la luz',
-    hourOver: 'Pasada',
+    hourOver: 'pasada',
     calm: 'Calma',
     trueDirection: '{{degrees}} verd.',
     gusting: 'Rachas {{value}}',
@@ -118,7 +118,8 @@ export const es: typeof en = {
     allEnds: 'Viento en cada pista',
     bestEnd: 'la mejor',
     notChecked: 'No se puede comprobar: falta un dato.',
-    fewClouds: 'Hay muy pocas nubes bajas para tener base.',
+    fewClouds:
+      'Hay pocas nubes bajas, así que una estimación baja solo cuenta como riesgo de niebla.',
     enterRunway: 'Indicar la pista',
     editRunways: 'Editar las pistas',
     estimateNote:

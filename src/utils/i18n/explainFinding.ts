@@ -23,7 +23,7 @@ const QUANTITIES: Partial<Record<RuleId, Quantity>> = {
 
 const MOST_DIGITS = 3;
 
-export const isMinimum = (rule: RuleId) => rule === 'visibility' || rule === 'cloud';
+const isMinimum = (rule: RuleId) => rule === 'visibility' || rule === 'cloud';
 
 /** A finding's numbers as they are shown, rounded alike so that they add up. */
 export interface Figures {
@@ -113,8 +113,9 @@ function whyOf(format: Format, finding: Finding, hour: HourResult, timeZone: str
       return measured();
     case 'cloud':
       return measured(baseEstimated && t('measured.estimatedBase'));
-    case 'crosswind':
     case 'gustCrosswind':
+      return `${measured(best?.headingEstimated && t('measured.estimatedHeading'))} ${t('measured.gustOnly')}`;
+    case 'crosswind':
     case 'tailwind':
       return measured(best?.headingEstimated && t('measured.estimatedHeading'));
     case 'worsening':

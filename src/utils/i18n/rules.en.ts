@@ -98,6 +98,7 @@ export const rulesEn = {
       at: 'Right at your minimum of {{limit}}.',
       under: '{{gap}} below your minimum of {{limit}}.',
     },
+    gustOnly: 'In a gust this is yellow, not red.',
     estimatedBase: 'The base is an estimate, not a ceiling.',
     estimatedHeading: 'The runway’s heading is an estimate.',
   },

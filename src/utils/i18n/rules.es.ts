@@ -86,6 +86,7 @@ export const rulesEs: typeof rulesEn = {
       at: 'Justo en tu mínimo de {{limit}}.',
       under: '{{gap}} por debajo de tu mínimo de {{limit}}.',
     },
+    gustOnly: 'En racha es amarillo, no rojo.',
     estimatedBase: 'La base es una estimación, no un techo de nubes.',
     estimatedHeading: 'El rumbo de la pista es estimado.',
   },

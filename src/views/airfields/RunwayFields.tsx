@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
@@ -22,10 +23,19 @@ interface RunwayProps {
   before?: Runway;
   position: Position | null;
   autoFocus?: boolean;
+  tailwind: ReactNode;
   onRemove(): void;
 }
 
-function OneRunway({ index, values, before, position, autoFocus, onRemove }: RunwayProps) {
+function OneRunway({
+  index,
+  values,
+  before,
+  position,
+  autoFocus,
+  tailwind,
+  onRemove,
+}: RunwayProps) {
   const format = useFormat();
   const { t } = format;
   const { setValue } = useFormContext<AirfieldValues>();
@@ -89,6 +99,7 @@ function OneRunway({ index, values, before, position, autoFocus, onRemove }: Run
         options={RUNWAY_USES.map(value => ({ value, label: t(`airfield.${value}`) }))}
       />
       {oneWayHint && <Button label={t('airfield.swap')} onPress={swap} />}
+      {tailwind}
       <FormToggle name={`${name}.closed`} label={t('airfield.closed')} />
     </Section>
   );
@@ -110,10 +121,17 @@ export function RunwayFields({ before, autoFocus }: { before?: Airfield; autoFoc
   const hasRunway = runways.some(
     ({ designator, heading }) => heading.trim() || typedDesignator(designator),
   );
-  const asksTailwind =
-    runways.some(({ use }) => use !== 'either') ||
-    formState.errors.maxTailKt ||
-    formState.dirtyFields.maxTailKt;
+  // The tailwind limit is asked for under the first one-way runway; once edited, it stays in sight.
+  const oneWayIndex = runways.findIndex(({ use }) => use !== 'either');
+  const tailwind = (
+    <FormText
+      name="maxTailKt"
+      label={t('limits.maxTailKt')}
+      unit={format.units.speed.symbol}
+      hint={t('airfield.tailwindHint')}
+      keyboard="number"
+    />
+  );
 
   return (
     <Section title={t('airfield.runways')}>
@@ -127,17 +145,10 @@ export function RunwayFields({ before, autoFocus }: { before?: Airfield; autoFoc
           position={position}
           autoFocus={autoFocus && index === 0}
           onRemove={() => remove(index)}
+          tailwind={index === oneWayIndex && tailwind}
         />
       ))}
-      {asksTailwind && (
-        <FormText
-          name="maxTailKt"
-          label={t('limits.maxTailKt')}
-          unit={format.units.speed.symbol}
-          hint={t('airfield.tailwindHint')}
-          keyboard="number"
-        />
-      )}
+      {oneWayIndex < 0 && formState.dirtyFields.maxTailKt && tailwind}
       <Button
         icon="add"
         label={t('airfield.addRunway')}

@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { leadingCheck } from '../../utils/flying/judgeHour';
 import type { RouteEnd } from '../../utils/flying/legs';
 import { differsFromPhone, offsetName } from '../../utils/flying/localTime';
+import { MINUTE_MS } from '../../utils/flying/time';
 import { slotAt } from '../../utils/flying/week';
 import { explainFinding } from '../../utils/i18n/explainFinding';
 import { useScreens } from '../routes';
@@ -42,7 +43,7 @@ export function RouteEndCard({ title, end }: { title: string; end: RouteEnd }) {
       >
         <LightCard
           {...card}
-          answer={format.dayAndClock(atMs, timeZone) + zone}
+          answer={format.dayAndClock(Math.round(atMs / MINUTE_MS) * MINUTE_MS, timeZone) + zone}
           below={reasons.filter(Boolean).join(' · ')}
         />
       </Touchable>

@@ -5,12 +5,14 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
+import type { Light } from '../../utils/flying/model';
 import type { Finding } from '../../utils/flying/rules';
-import { RADIUS, SPACE } from '../../utils/theme/spacing';
-import { lit } from '../../utils/theme/surfaces';
+import { SPACE } from '../../utils/theme/spacing';
+import { lit, panel } from '../../utils/theme/surfaces';
 
 interface Props {
-  /** Undefined for a check that could not be made. */
+  light: Light;
+  /** Gives the bar. */
   finding?: Finding;
   heading: string;
   why: string;
@@ -20,16 +22,15 @@ interface Props {
 /** Only the pilot's own limits are drawn as bars. */
 const hasBar = (finding: Finding) => finding.ratio !== null || finding.rule === 'gustCrosswind';
 
-export function FindingLine({ finding, heading, why, setsLight }: Props) {
+export function FindingLine({ light, finding, heading, why, setsLight }: Props) {
   const theme = useTheme();
   const { t } = useFormat();
-  const light = finding?.color ?? 'unknown';
   const ink = setsLight ? theme[light].ink : theme.text;
 
   return (
     <Row
       testID={setsLight ? 'sets-light' : undefined}
-      style={[styles.line, setsLight ? lit(theme, light) : { backgroundColor: theme.surface }]}
+      style={[styles.line, setsLight ? lit(theme, light) : panel(theme)]}
     >
       <LightGlyph light={light} size={20} onFill={setsLight} />
       <Stack grow>
@@ -65,7 +66,7 @@ export function FindingLine({ finding, heading, why, setsLight }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'flex-start', padding: SPACE.sm, borderRadius: RADIUS },
+  line: { alignItems: 'flex-start', padding: SPACE.sm },
   heading: { justifyContent: 'space-between', columnGap: SPACE.sm },
   tag: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, overflow: 'hidden' },
 });

@@ -41,7 +41,7 @@ export const HourBlock = memo(function Hour({ hour, airfield, setsLight }: Props
   );
 
   return (
-    <Stack gap="md" style={[styles.block, ruledAbove(theme)]}>
+    <Stack gap="sm" style={[styles.block, ruledAbove(theme)]}>
       <Touchable
         aria-label={spokenHour(format, hour, words, setsLight)}
         aria-expanded={isOpen}
@@ -56,11 +56,9 @@ export const HourBlock = memo(function Hour({ hour, airfield, setsLight }: Props
                 {words.time}
               </Text>
             </Row>
-            {hour.isOver && (
-              <Text size="caption" muted>
-                {format.t('detail.hourOver')}
-              </Text>
-            )}
+            <Text size="caption" muted>
+              {words.light}
+            </Text>
           </Stack>
           {!isCramped && wind}
           <RunwayDiagram
@@ -70,10 +68,14 @@ export const HourBlock = memo(function Hour({ hour, airfield, setsLight }: Props
           <Icon name={isOpen ? 'up' : 'down'} size={18} color={theme.accent} />
         </Row>
         {isCramped && wind}
+      </Touchable>
+      {/* The button's label has said all of this already. */}
+      <Stack gap="sm" aria-hidden>
         <Facts facts={words.facts} />
         {words.findings.map(({ finding, heading, why }, index) => (
           <FindingLine
             key={finding.rule}
+            light={finding.color}
             finding={finding}
             heading={heading}
             why={why}
@@ -90,7 +92,7 @@ export const HourBlock = memo(function Hour({ hour, airfield, setsLight }: Props
             </Stack>
           </Row>
         )}
-      </Touchable>
+      </Stack>
       {isOpen && <HourChecks hour={hour} timeZone={airfield.timeZone} />}
     </Stack>
   );
@@ -100,5 +102,5 @@ const styles = StyleSheet.create({
   block: { paddingTop: SPACE.sm },
   summary: { gap: SPACE.sm },
   when: { alignItems: 'flex-start' },
-  time: { paddingHorizontal: 6, paddingVertical: 6 },
+  time: { paddingHorizontal: 6, paddingVertical: 4 },
 });

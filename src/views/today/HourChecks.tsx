@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { Facts } from '../../components/Facts';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -15,13 +16,28 @@ export function HourChecks({ hour, timeZone }: { hour: HourResult; timeZone: str
   const { t } = format;
   const { ends, best, baseFt, runways } = hour.conditions;
 
-  function whyUnchecked(rule: LimitRuleId) {
-    if (rule === 'cloud' && baseFt !== null) {
-      return t('detail.fewClouds');
+  function lineOf(rule: LimitRuleId): ComponentProps<typeof FindingLine> {
+    const finding = hour.checks.find(check => check.rule === rule);
+    if (finding) {
+      const { heading, why } = explainFinding(format, finding, hour, timeZone);
+      return { light: finding.color, finding, heading, why };
     }
-    return t(
-      rule === 'crosswind' && runways !== 'usable' ? 'rule.noRunway.why' : 'detail.notChecked',
-    );
+    const name = t(`rule.${rule}.name`);
+    // Under a clear sky the estimate answers to the fog rule instead.
+    if (rule === 'cloud' && baseFt !== null) {
+      const light = hour.failures.includes('fog') ? 'yellow' : 'green';
+      return {
+        light,
+        heading: `${name} ≈${format.amount('height', baseFt)}`,
+        why: t('detail.fewClouds'),
+      };
+    }
+    const lacksRunway = rule === 'crosswind' && runways !== 'usable';
+    return {
+      light: 'unknown',
+      heading: `${name} ${DASH}`,
+      why: t(lacksRunway ? 'rule.noRunway.why' : 'detail.notChecked'),
+    };
   }
 
   return (
@@ -29,13 +45,9 @@ export function HourChecks({ hour, timeZone }: { hour: HourResult; timeZone: str
       <Text bold role="heading" aria-level={2}>
         {t('detail.allChecks')}
       </Text>
-      {LIMIT_RULES.map(rule => {
-        const check = hour.checks.find(candidate => candidate.rule === rule);
-        const { heading, why } = check
-          ? explainFinding(format, check, hour, timeZone)
-          : { heading: `${t(`rule.${rule}.name`)} ${DASH}`, why: whyUnchecked(rule) };
-        return <FindingLine key={rule} finding={check} heading={heading} why={why} />;
-      })}
+      {LIMIT_RULES.map(rule => (
+        <FindingLine key={rule} {...lineOf(rule)} />
+      ))}
       {ends.length > 0 && (
         <Text bold role="heading" aria-level={2}>
           {t('detail.allEnds')}

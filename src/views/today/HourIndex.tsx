@@ -26,10 +26,13 @@ export function HourIndex({
   const { t, clock, span } = useFormat();
   const { textScale } = useRoom();
   const good = windowsOf(slot.hours, 'green').map(run => span(spanOf(run), timeZone));
+  // Several spans get a line of their own, so that none is broken at its dash.
+  const spans = (good.length > 1 ? '\n' : '') + good.join(', ');
   // Over six hours take two even rows rather than a long one and a stub.
   const columns = Math.ceil(slot.hours.length / Math.ceil(slot.hours.length / 6));
   const width = {
     minWidth: CHIP_WIDTH * textScale,
+    flexGrow: columns === slot.hours.length ? 1 : 0,
     width: `${Math.floor(100 / columns) - 1.5}%` as const,
   };
 
@@ -54,7 +57,7 @@ export function HourIndex({
         {slot.isOver
           ? t('today.over')
           : good.length > 0
-            ? t('detail.goodHours', { spans: good.join(', ') })
+            ? t('detail.goodHours', { spans })
             : t('detail.noGoodHours')}
       </Text>
     </Stack>

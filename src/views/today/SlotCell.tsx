@@ -43,10 +43,13 @@ export function SlotCell({ slot, timeZone, isStacked, onPress }: Props) {
   const words = explainSlot(format, slot, timeZone);
   // A slot that is over loses its fill, which dims it without costing its text any contrast.
   const ink = slot.isOver ? theme.muted : theme[slot.color].ink;
+  const slotName = isStacked && format.t(`slot.${slot.slot}`);
+  // The label ends with the printed words, since those are what a user of voice control will say.
+  const printed = [slotName, words.figures?.figure, words.figures?.unit, words.short];
 
   return (
     <Touchable
-      aria-label={spokenSlot(format, slot, words)}
+      aria-label={`${spokenSlot(format, slot, words)} (${printed.filter(Boolean).join(' ')})`}
       onPress={onPress}
       style={[
         styles.cell,
@@ -55,9 +58,9 @@ export function SlotCell({ slot, timeZone, isStacked, onPress }: Props) {
       ]}
     >
       <View style={styles.words}>
-        {isStacked && (
+        {slotName && (
           <Text size="small" bold color={ink}>
-            {format.t(`slot.${slot.slot}`)}
+            {slotName}
           </Text>
         )}
         <View style={styles.value}>

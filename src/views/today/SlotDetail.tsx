@@ -28,13 +28,13 @@ function DayWindow({ day: { bestWindow }, timeZone }: { day: DayOutlook; timeZon
     <Row>
       {bestWindow && <LightGlyph light={bestWindow.color} />}
       <Stack grow>
-        <Text size="small">
-          {`${t('window.day')}: `}
-          <Text size="small" bold>
-            {bestWindow
-              ? `${span(bestWindow, timeZone)}, ${uncapitalised(t(`window.${bestWindow.color}`))}`
-              : t('window.none')}
-          </Text>
+        <Text size="caption" muted>
+          {t('window.day')}
+        </Text>
+        <Text size="small" bold>
+          {bestWindow
+            ? `${span(bestWindow, timeZone)}, ${uncapitalised(t(`window.${bestWindow.color}`))}`
+            : t('window.none')}
         </Text>
       </Stack>
     </Row>

@@ -32,7 +32,7 @@ function Picker({ airfield }: { airfield: Airfield }) {
   const age = forecastAge(format, useForecastStatus(airfield));
   return (
     <Touchable
-      aria-label={`${format.t('today.choose', { name: airfield.name })}. ${age}`}
+      aria-label={format.t('today.choose', { name: `${airfield.name}. ${age}` })}
       onPress={() => screens.navigate('Airfields')}
     >
       <Row gap="xs">

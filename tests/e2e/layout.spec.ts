@@ -1,0 +1,158 @@
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+import { THEMES } from '../../src/utils/settings/settings';
+import { anAirfield, aRunway } from '../fakes/samples';
+import { button, cells, tab, test } from './app';
+import { KINDS, VARIED_WEEK } from './variedWeek';
+
+const airfields = [
+  anAirfield({
+    name: 'Aeródromo de Villanueva de los Caballeros',
+    runways: [
+      aRunway({ headingEstimated: true }),
+      aRunway({ id: 'b', designator: '10L/28R', headingTrueDeg: 100, use: 'inAndOut' }),
+    ],
+  }),
+];
+
+/** Text that sticks out of a box around it or is broken inside a word, and anything that scrolls sideways. */
+const misfits = (page: Page) =>
+  page.evaluate(() => {
+    const found: string[] = [];
+    const isShown = (element: Element) => element.checkVisibility() && !element.closest('[inert]');
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const word of isShown(node.parentElement!)
+        ? node.textContent!.matchAll(/[\p{L}\d]+/gu)
+        : []) {
+        const range = document.createRange();
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        const { left, right, bottom } = range.getBoundingClientRect();
+        let isOut = range.getClientRects().length > 1;
+        let scrolls = false;
+        for (let box = node.parentElement; box && !isOut; box = box.parentElement) {
+          const { display, overflowY } = getComputedStyle(box);
+          const edges = box.getBoundingClientRect();
+          scrolls ||= overflowY === 'auto';
+          const isBelow = !scrolls && overflowY === 'hidden' && bottom > edges.bottom + 1;
+          isOut =
+            !['inline', 'contents'].includes(display) &&
+            (left < edges.left - 1 || right > edges.right + 1 || isBelow);
+        }
+        found.push(...(isOut ? [`"${word[0]}" in "${node.textContent}"`] : []));
+      }
+    }
+    for (const box of [...document.querySelectorAll('*')].filter(isShown)) {
+      const canScroll =
+        box === document.documentElement || /auto|scroll/.test(getComputedStyle(box).overflowX);
+      found.push(
+        ...(canScroll && box.scrollWidth > box.clientWidth + 1 ? ['sideways scrolling'] : []),
+      );
+    }
+    return found;
+  });
+
+async function seriousViolations(page: Page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    (window as unknown as { axe: typeof axe }).axe.run(),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]!.html}`);
+}
+
+/** Today, then a slot of each kind with one of its hours opened. */
+async function onEveryKindOfSlot(page: Page, findFaults: (page: Page) => Promise<string[]>) {
+  await expect(cells(page).nth(KINDS.red)).toHaveAccessibleName(/: rojo\./);
+  await page.evaluate(() => document.fonts.ready);
+  expect(await findFaults(page), 'Today').toEqual([]);
+  for (const [kind, index] of Object.entries(KINDS)) {
+    await cells(page).nth(index).click();
+    await expect(page.getByRole('link', { name: /Open-Meteo/ })).toBeVisible();
+    if (kind !== 'unknown') {
+      await button(page, /^\d\d:\d\d: /)
+        .nth(1)
+        .click();
+      await expect(page.getByRole('heading', { name: 'Tus seis límites' })).toBeVisible();
+    }
+    expect(await findFaults(page), kind).toEqual([]);
+    await button(page, 'Atrás').click();
+  }
+}
+
+for (const width of [320, 360, 430]) {
+  for (const textPct of [100, 200]) {
+    test(`nothing is clipped at ${width} pt in Spanish with km/h and text at ${textPct}%`, async ({
+      page,
+      app,
+    }) => {
+      await page.setViewportSize({ width, height: 692 });
+      await (
+        await page.context().newCDPSession(page)
+      ).send('Page.setFontSizes', { fontSizes: { standard: (16 * textPct) / 100 } });
+      app.weather.behaviour = VARIED_WEEK;
+      await app.open({ pilot: { airfields, settings: { lang: 'es', speedUnit: 'kmh' } } });
+      await expect(page.getByText('Mejor ventana de hoy')).toHaveCSS(
+        'font-size',
+        `${(14 * textPct) / 100}px`,
+      );
+      await onEveryKindOfSlot(page, misfits);
+    });
+  }
+}
+
+for (const theme of THEMES) {
+  test(`axe finds nothing serious in the ${theme} theme`, async ({ page, app }) => {
+    app.weather.behaviour = VARIED_WEEK;
+    await app.open({ pilot: { airfields, settings: { lang: 'es', theme } } });
+    await onEveryKindOfSlot(page, seriousViolations);
+
+    for (const [name, opens] of Object.entries({
+      Ruta: /^Nueva ruta/,
+      Diario: /^Anotar/,
+      Ajustes: /^Tus límites/,
+    })) {
+      await tab(page, name).click();
+      await expect(button(page, opens)).toBeVisible();
+      expect(await seriousViolations(page), name).toEqual([]);
+      await button(page, opens).click();
+      await expect(button(page, 'Guardar')).toBeVisible();
+      expect(await seriousViolations(page), String(opens)).toEqual([]);
+      await button(page, 'Atrás').click();
+    }
+  });
+}
+
+test('all 21 lights are in sight at 360 × 692, each large enough for a thumb', async ({
+  page,
+  app,
+}) => {
+  app.weather.behaviour = VARIED_WEEK;
+  await app.open({
+    pilot: { airfields, settings: { lang: 'es', speedUnit: 'kmh', theme: 'contrast' } },
+  });
+  await expect(cells(page).nth(KINDS.red)).toHaveAccessibleName(/: rojo\./);
+  await expect(cells(page)).toHaveCount(21);
+  for (const cell of await cells(page).all()) {
+    await expect(cell).toBeInViewport({ ratio: 0.99 });
+    const { width, height } = (await cell.boundingBox())!;
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+  }
+});
+
+test('an hour in the index leads to its block, and the browser’s back button to Today', async ({
+  page,
+  app,
+}) => {
+  app.weather.behaviour = VARIED_WEEK;
+  await app.open({ pilot: {} });
+  await button(page, /^Friday\s4, afternoon: red/).click();
+  await expect(page.getByTestId('sets-light')).toBeAttached();
+  await expect(page.getByTestId('sets-light')).not.toBeInViewport();
+  await button(page, 'Go to 16:00: Red').click();
+  await expect(page.getByTestId('sets-light')).toBeInViewport();
+  await page.goBack();
+  await expect(cells(page)).toHaveCount(21);
+});
