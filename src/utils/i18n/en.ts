@@ -88,7 +88,7 @@ export const en = {
     dayGone: 'This day is not in the week ahead.',
     toToday: 'Go to Today',
     goodHours: 'Still within limits: {{spans}}',
-    noGoodHours: 'No hour left in this slot is within limits.',
+    noGoodHours: 'No green hour is left in this slot.',
     jumpTo: 'Go to {{time}}',
     setsLight: 'Sets the light',
     hourOver: 'past',

@@ -89,7 +89,7 @@ export const es: typeof en = {
     dayGone: 'Este día no está en la próxima semana.',
     toToday: 'Ir a Hoy',
     goodHours: 'Aún dentro de límites: {{spans}}',
-    noGoodHours: 'En esta franja no queda ninguna hora dentro de límites.',
+    noGoodHours: 'En esta franja no queda ninguna hora verde.',
     jumpTo: 'Ir a las {{time}}',
     setsLight: 'Determina la luz',
     hourOver: 'pasada',
