@@ -1,34 +1,14 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import { replyOf, requestedHoursMs } from '../../scripts/server/madeUpWeather';
 import { listen, webApp } from '../../scripts/server/serve';
-import { DEFAULT_LIMITS } from '../../src/utils/flying/limits';
-import type { Airfield, HourForecast } from '../../src/utils/flying/model';
-import { toInstant } from '../../src/utils/flying/time';
 import { OPEN_METEO_URL } from '../../src/utils/openMeteo/request';
-import { firstSettings, type Settings } from '../../src/utils/settings/settings';
-import { anAirfield, anHour } from '../fakes/samples';
+import { aPilot } from '../fakes/samples';
 import { startStandIn } from '../fakes/standInServer';
-
-/** A Friday, 08:10 in Madrid. */
-export const NOW = Date.parse('2027-06-04T06:10:00Z');
-
-/** Fine weather, changed at the UTC hours named like "06-04T11". Null leaves an hour out. */
-export const weekWith = (changes: Record<string, Partial<HourForecast> | null> = {}) => ({
-  kind: 'replay' as const,
-  body: replyOf(
-    requestedHoursMs(NOW)
-      .map(toInstant)
-      .flatMap(time => {
-        const change = changes[time.slice(5, 13)];
-        return change === null ? [] : anHour({ time, ...change });
-      }),
-  ),
-});
+import { NOW } from '../fakes/weather';
 
 interface Visit {
   now?: number;
   /** Without it the app starts at first run. */
-  pilot?: { airfields?: Airfield[]; settings?: Partial<Settings> };
+  pilot?: Parameters<typeof aPilot>[0];
   demo?: boolean;
 }
 
@@ -85,18 +65,7 @@ export const test = base.extend<{ app: App }>({
         isDemo = asDemo;
         await page.clock.install({ time: now });
         if (pilot) {
-          const data = {
-            settings: {
-              ...firstSettings('en'),
-              disclaimerAcceptedAt: toInstant(now),
-              ...pilot.settings,
-            },
-            limits: DEFAULT_LIMITS,
-            limitsUpdatedAt: toInstant(now),
-            airfields: pilot.airfields ?? [anAirfield()],
-            routes: [],
-            alertRules: [],
-          };
+          const data = aPilot(pilot);
           await page.goto(`${server.url}/welcome`);
           await page.evaluate(
             text => localStorage.setItem('airfield-go-no-go/pilot', text),

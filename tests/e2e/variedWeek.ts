@@ -1,4 +1,4 @@
-import { weekWith } from './app';
+import { weekWith } from '../fakes/weather';
 
 const lastDay = Object.fromEntries(
   Array.from({ length: 12 }, (_, hour) => [`06-10T${12 + hour}`, null]),

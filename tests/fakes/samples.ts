@@ -1,4 +1,7 @@
-import type { Airfield, HourForecast, Runway } from '../../src/utils/flying/model';
+import type { Pilot } from '../../src/store/schemas';
+import { DEFAULT_LIMITS } from '../../src/utils/flying/limits';
+import { firstSettings, type Settings } from '../../src/utils/settings/settings';
+import type { Airfield, Flight, HourForecast, Runway } from '../../src/utils/flying/model';
 
 export const aRunway = (change: Partial<Runway> = {}): Runway => ({
   id: 'runway',
@@ -42,5 +45,36 @@ export const anHour = (change: Partial<HourForecast> = {}): HourForecast => ({
   dewPointC: 6,
   qnhHpa: 1016,
   weatherCode: 1,
+  ...change,
+});
+
+export const aFlight = (change: Partial<Flight> = {}): Flight => ({
+  id: 'flight',
+  date: '2027-05-01',
+  airfieldId: 'vega',
+  airfieldName: 'La Vega',
+  runway: '09',
+  takeoff: '10:00',
+  landing: '11:00',
+  meanKt: 8,
+  gustKt: null,
+  windDirDeg: null,
+  crossKt: null,
+  comfort: 'easy',
+  notes: '',
+  ...change,
+});
+
+/** Past the first run. */
+export const aPilot = ({
+  settings,
+  ...change
+}: Partial<Omit<Pilot, 'settings'>> & { settings?: Partial<Settings> } = {}): Pilot => ({
+  settings: { ...firstSettings('en'), disclaimerAcceptedAt: '2026-01-01T00:00:00Z', ...settings },
+  limits: DEFAULT_LIMITS,
+  limitsUpdatedAt: '2026-01-01T00:00:00Z',
+  airfields: [anAirfield()],
+  routes: [],
+  alertRules: [],
   ...change,
 });

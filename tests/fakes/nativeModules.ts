@@ -1,0 +1,17 @@
+// Stands in for every native module. Runs before each test file.
+import '@shopify/flash-list/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-mmkv-storage', () => require('./phone').mmkvModule);
+jest.mock('@react-native-community/netinfo', () => require('./phone').netInfoModule);
+jest.mock('@notifee/react-native', () => require('./phone').notifeeModule);
+jest.mock('react-native-background-fetch', () => require('./phone').backgroundFetchModule);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('../../src/utils/platform/NativeLightsWidget', () => require('./phone').widgetModule);
+// Nothing can reach the real service: `setUpWorld` fills in a loopback address.
+jest.mock('../../src/utils/platform/weatherSource', () => ({
+  weatherSource: { url: '', demoNotice: null },
+}));

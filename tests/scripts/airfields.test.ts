@@ -1,0 +1,57 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import type { ServerResponse } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { listen } from '../../scripts/server/serve';
+
+let folder: string;
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'airfields-'));
+  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+/** Runs the command in an empty project, against a loopback server. */
+async function download(answer: (csv: string, response: ServerResponse) => void) {
+  const server = await listen((request, response) =>
+    answer(readFileSync(`tests/fixtures/ourairports${request.url}`, 'utf8'), response),
+  );
+  const env = { ...process.env, OURAIRPORTS_DIR: '', OURAIRPORTS_URL: server.url };
+  const output = await new Promise<string>(done =>
+    execFile(
+      process.execPath,
+      ['--import', 'tsx', resolve('scripts/airfields/main.ts')],
+      { cwd: folder, env },
+      (error, out, err) => done(`${error ? 'failed: ' : ''}${out}${err}`),
+    ),
+  );
+  server.close();
+  return output;
+}
+const table = (name: string) => readFileSync(join(folder, `assets/catalogue/${name}.json`), 'utf8');
+const refuse = (_: string, response: ServerResponse) => response.writeHead(503).end();
+
+test('a download makes the catalogue, and a bad one leaves it in place', async () => {
+  expect(await download((csv, response) => response.end(csv))).toMatch(
+    /Catalogue: 2 airfields \(official/,
+  );
+  const before = table('search');
+  expect(
+    await download((csv, response) => response.end(csv.replace('latitude_deg', 'lat'))),
+  ).toMatch(/^failed.*no column latitude_deg/s);
+  expect(
+    await download((csv, response) =>
+      response.writeHead(200, { 'content-length': 9999 }).write(csv, () => response.destroy()),
+    ),
+  ).toMatch(/^failed.*was cut off/s);
+  expect(await download(refuse)).toMatch(/^failed.*answered 503/s);
+  expect(table('search')).toBe(before);
+});
+
+test('with no download and no catalogue, the snapshot stands in and says so', async () => {
+  expect(await download(refuse)).toMatch(
+    /never ship it.*Catalogue: 42\d{3} airfields \(snapshot, 2026-02/s,
+  );
+  expect(table('details')).toMatch(/Europe\/Madrid\\",\[.*?\\"14L\/32R\\",14[1-4],false/);
+}, 240_000);

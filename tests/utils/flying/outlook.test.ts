@@ -1,0 +1,233 @@
+import { requestedHoursMs } from '../../../scripts/server/madeUpWeather';
+import { DEFAULT_LIMITS } from '../../../src/utils/flying/limits';
+import { localClock } from '../../../src/utils/flying/localTime';
+import type { Airfield, HourForecast } from '../../../src/utils/flying/model';
+import { buildOutlook } from '../../../src/utils/flying/outlook';
+import { HOUR_MS, toInstant } from '../../../src/utils/flying/time';
+import { anAirfield, anHour } from '../../fakes/samples';
+
+/** Changes are by UTC hour on 1 June, when Madrid's daylight hours are 05 to 20. Null leaves one out. */
+function week(
+  changes: Record<number, Partial<HourForecast> | null> = {},
+  { now = '2027-06-01T00:00:00Z', ageH = 0, place = {} as Partial<Airfield> } = {},
+) {
+  const hours = requestedHoursMs(Date.parse(now)).flatMap(ms => {
+    const change = changes[(ms - Date.parse('2027-06-01')) / HOUR_MS];
+    return change === null ? [] : anHour({ time: toInstant(ms), ...change });
+  });
+  return buildOutlook(
+    { fetchedAt: toInstant(Date.parse(now) - ageH * HOUR_MS), hours },
+    anAirfield(place),
+    DEFAULT_LIMITS,
+    new Date(now),
+  );
+}
+const at = (hour: number) => `2027-06-01T${String(hour).padStart(2, '0')}:00:00Z`;
+const everyHour = (change: Partial<HourForecast>) =>
+  Object.fromEntries(Array.from({ length: 24 }, (_, hour) => [hour, change]));
+const YELLOW = { windKt: 13, gustKt: 14 };
+
+test('a day has three slots of its daylight hours, and its window ends at dusk', () => {
+  const [day] = week();
+  expect(
+    day.slots.map(({ slot, date, hours }) => [slot, date, hours[0].time, hours.length]),
+  ).toEqual([
+    ['morning', '2027-06-01', at(5), 4],
+    ['midday', '2027-06-01', at(9), 3],
+    ['afternoon', '2027-06-01', at(12), 9],
+  ]);
+  expect(day.bestWindow).toEqual({ start: at(5), end: day.civilDusk, color: 'green' });
+});
+
+test('a slot takes its worst hour: by colour, ratio, the table, then the earliest', () => {
+  const worst = (changes: Parameters<typeof week>[0]) => week(changes)[0].slots[1];
+  expect(worst({ 9: YELLOW, 11: { visM: 4900 } })).toMatchObject({
+    color: 'red',
+    drivingRule: 'visibility',
+  });
+  expect(worst({ 9: { visM: 4900 }, 10: { windKt: 18, gustKt: 18 } }).drivingRule).toBe('mean');
+  expect(worst({ 9: { weatherCode: 71 }, 11: { weatherCode: 45 } }).drivingRule).toBe('fog');
+  expect(worst({ 10: YELLOW, 11: YELLOW })).toMatchObject({ worstHour: { time: at(10) } });
+});
+
+test('the next hour counts within a slot, across slots and after dusk', () => {
+  const [{ slots }] = week({ 7: { visM: 100 }, 12: { visM: 100 }, 21: { visM: 100 } });
+  expect(
+    slots
+      .flatMap(slot => slot.hours)
+      .filter(hour => hour.drivingRule === 'worsening')
+      .map(hour => hour.time),
+  ).toEqual([at(6), at(11), at(20)]);
+});
+
+test('a lacking hour is missing, and a slot that is not covered is unknown', () => {
+  const [{ slots }] = week({ 6: null, 9: null, 10: null, 11: null });
+  expect(slots[0]).toMatchObject({ color: 'yellow', drivingRule: 'missing' });
+  expect(slots[1]).toMatchObject({
+    slot: 'midday',
+    color: 'unknown',
+    drivingRule: null,
+    hours: [],
+    reason: 'notCovered',
+  });
+  expect(
+    buildOutlook(null, anAirfield(), DEFAULT_LIMITS, new Date(at(0)))[0].slots[0],
+  ).toMatchObject({ reason: 'notCovered' });
+});
+
+test('over 48 hours old, everything is unknown', () => {
+  expect(week({}, { ageH: 48 })[0].slots[0].color).toBe('green');
+  for (const day of week({}, { ageH: 48.01 })) {
+    expect(day).toMatchObject({
+      bestWindow: null,
+      slots: Array(3).fill({ color: 'unknown', reason: 'expired', hours: [] }),
+    });
+  }
+});
+
+test('past hours count for the slot but not for the window', () => {
+  const [day] = week({ 5: YELLOW }, { now: at(9) });
+  expect(day.slots).toMatchObject([
+    { color: 'yellow', isOver: true },
+    { isOver: false },
+    { isOver: false },
+  ]);
+  expect(day.bestWindow!.start).toBe(at(9));
+  expect(week({}, { now: at(11) })[0].slots[1].isOver).toBe(false);
+});
+
+test('the window is the longest green run, else yellow, the earliest of equals, and never lacks data', () => {
+  const fine = { windKt: 6, gustKt: 9 };
+  const window = (changes: Parameters<typeof week>[0]) =>
+    week({ ...everyHour(YELLOW), ...changes })[0].bestWindow;
+  expect(window({ 6: fine, 10: fine, 11: fine, 15: fine, 16: fine })).toEqual({
+    start: at(10),
+    end: at(12),
+    color: 'green',
+  });
+  expect(window({ 8: { visM: null } })).toMatchObject({ start: at(9), color: 'yellow' });
+  expect(window(everyHour({ visM: 100 }))).toBeNull();
+});
+
+test.each<[string, number, number, string, string, string, string[], number?]>([
+  [
+    'Madrid into summer time',
+    40.4,
+    -3.7,
+    'Europe/Madrid',
+    '2027-03-25T12:00Z',
+    '2027-03-25',
+    ['11:00', '12:00', '13:00'],
+  ],
+  [
+    'Madrid out of it',
+    40.4,
+    -3.7,
+    'Europe/Madrid',
+    '2027-10-28T22:30Z',
+    '2027-10-29',
+    ['11:00', '12:00', '13:00'],
+  ],
+  [
+    'Honolulu',
+    21.3,
+    -157.9,
+    'Pacific/Honolulu',
+    '2027-06-02T09:00Z',
+    '2027-06-01',
+    ['11:00', '12:00', '13:00'],
+  ],
+  [
+    'Auckland',
+    -37,
+    174.8,
+    'Pacific/Auckland',
+    '2027-01-10T11:30Z',
+    '2027-01-11',
+    ['11:00', '12:00', '13:00'],
+  ],
+  [
+    'Chatham',
+    -43.8,
+    -176.5,
+    'Pacific/Chatham',
+    '2027-01-10T11:30Z',
+    '2027-01-11',
+    ['11:45', '12:45', '13:45'],
+  ],
+  [
+    'Samoa',
+    -13.8,
+    -172,
+    'Pacific/Apia',
+    '2027-06-01T23:00Z',
+    '2027-06-02',
+    ['11:00', '12:00', '13:00'],
+  ],
+  [
+    'Kathmandu',
+    27.7,
+    85.4,
+    'Asia/Kathmandu',
+    '2027-06-01T18:20Z',
+    '2027-06-02',
+    ['11:45', '12:45', '13:45'],
+  ],
+])('%s has seven whole local days', (_, lat, lon, timeZone, now, today, midday) => {
+  const days = week({}, { now, place: { lat, lon, timeZone } });
+  expect([days[0].date, days.length]).toEqual([today, 7]);
+  for (const { slots, sunrise, civilDawn } of days) {
+    expect(slots.map(slot => slot.color)).toEqual(['green', 'green', 'green']);
+    expect(slots[1].hours.map(hour => localClock(Date.parse(hour.time), timeZone))).toEqual(midday);
+    expect(Math.abs(Date.parse(sunrise!) - Date.parse(slots[0].hours[0].time))).toBeLessThan(
+      HOUR_MS,
+    );
+    expect(Date.parse(slots[0].hours[0].time)).toBeGreaterThan(Date.parse(civilDawn!));
+  }
+});
+
+describe('the far north', () => {
+  const bardufoss = { lat: 69.06, lon: 18.54, timeZone: 'Europe/Oslo' };
+  const noSun = { civilDawn: null, sunrise: null, sunset: null, civilDusk: null };
+
+  test('Bardufoss has no night in June', () => {
+    const [day] = week({}, { now: '2027-06-21T00:00Z', place: bardufoss });
+    expect(day).toMatchObject(noSun);
+    expect(day.slots.map(slot => slot.hours.length)).toEqual([11, 3, 10]);
+  });
+
+  test('and only twilight in December', () => {
+    const [day] = week({}, { now: '2027-12-21T00:00Z', place: bardufoss });
+    expect(day).toMatchObject({ sunrise: null, sunset: null, bestWindow: { end: day.civilDusk } });
+    expect(day.slots.map(slot => slot.hours.length)).toEqual([1, 3, 1]);
+  });
+
+  test('Svalbard has no daylight in December', () => {
+    const [day] = week(
+      {},
+      {
+        now: '2027-12-21T00:00Z',
+        place: { lat: 78.25, lon: 15.47, timeZone: 'Arctic/Longyearbyen' },
+      },
+    );
+    expect(day).toMatchObject({
+      ...noSun,
+      bestWindow: null,
+      slots: Array(3).fill({ color: 'unknown', reason: 'noDaylight', isOver: false }),
+    });
+  });
+
+  test('yesterday’s dusk can end an hour after midnight', () => {
+    const [first, second] = week(
+      {},
+      {
+        now: '2027-05-14T12:00Z',
+        place: { lat: 64.13, lon: -21.94, timeZone: 'Atlantic/Reykjavik' },
+      },
+    );
+    expect(second.slots[0].hours[0]).toMatchObject({
+      time: '2027-05-15T00:00:00Z',
+      end: first.civilDusk,
+    });
+  });
+});
