@@ -1,3 +1,16 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const token = process.env.MAPBOX_TOKEN;
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The token is written into the code, so code cached for another token must not be reused.
+  cacheVersion: `mapbox:${token ?? ''}`,
+  resolver: {
+    resolveRequest: (context, name, platform) =>
+      context.resolveRequest(
+        context,
+        token ? name.replace(/\/components\/TileMap$/, '/components/MapboxTileMap') : name,
+        platform,
+      ),
+  },
+});

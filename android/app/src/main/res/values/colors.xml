@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon_ground">#0C1116</color>
+</resources>

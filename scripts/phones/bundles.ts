@@ -1,0 +1,58 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+const HERMES_HOST = process.platform === 'darwin' ? 'osx' : 'linux64';
+const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_HOST}-bin/hermesc`;
+
+export const scratch = mkdtempSync(join(tmpdir(), 'phones-'));
+process.on('exit', () => rmSync(scratch, { recursive: true }));
+
+export async function run(command: string, args: string[], mapboxToken = ''): Promise<string> {
+  const env = { ...process.env, MAPBOX_TOKEN: mapboxToken };
+  return (await promisify(execFile)(command, args, { env, maxBuffer: 1e9 })).stdout;
+}
+
+export const reactNative = (args: string[], mapboxToken?: string) =>
+  run(process.execPath, ['node_modules/react-native/cli.js', ...args], mapboxToken);
+
+/** Unminified, as Gradle and Xcode hand it to Hermes. */
+export async function releaseBundle(
+  platform: 'android' | 'ios',
+  mapboxToken?: string,
+): Promise<string> {
+  const output = join(scratch, 'bundle.js');
+  await reactNative(
+    [
+      'bundle',
+      '--platform',
+      platform,
+      '--dev',
+      'false',
+      '--minify',
+      'false',
+      '--entry-file',
+      'index.js',
+      '--bundle-output',
+      output,
+    ],
+    mapboxToken,
+  );
+  return readFileSync(output, 'utf8');
+}
+
+export async function bytecodeBytes(bundle: string): Promise<number> {
+  const [source, bytecode] = [join(scratch, 'source.js'), join(scratch, 'source.hbc')];
+  writeFileSync(source, bundle);
+  await run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, source]);
+  return statSync(bytecode).size;
+}
+
+/** The catalogue's three tables are the only lines of a megabyte or more. */
+export const withoutCatalogue = (bundle: string) =>
+  bundle
+    .split('\n')
+    .filter(line => line.length < 1e6)
+    .join('\n');

@@ -1,0 +1,109 @@
+// All that can be checked of the phone builds without Apple's or Google's SDK.
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  bytecodeBytes,
+  reactNative,
+  releaseBundle,
+  run,
+  scratch,
+  withoutCatalogue,
+} from './bundles';
+import { PROJECT_CHECKS } from './nativeProjects';
+
+const TOKEN = 'not-a-real-token';
+const NATIVE_LIBRARIES = [
+  '@notifee/react-native',
+  '@react-native-community/datetimepicker',
+  '@react-native-community/netinfo',
+  'react-native-background-fetch',
+  'react-native-gesture-handler',
+  'react-native-mmkv-storage',
+  'react-native-pager-view',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-svg',
+];
+
+async function linked(mapboxToken?: string): Promise<string[]> {
+  const dependencies: Record<string, { platforms: Record<string, unknown> }> = JSON.parse(
+    await reactNative(['config'], mapboxToken),
+  ).dependencies;
+  return Object.entries(dependencies)
+    .flatMap(([name, { platforms }]) => (platforms.android && platforms.ios ? name : []))
+    .sort();
+}
+
+async function checkBundle(platform: 'android' | 'ios') {
+  const bundle = await releaseBundle(platform);
+  assert(
+    bundle.includes('api.open-meteo.com') && !/weather is made up|madeUpHour|RNMBX/.test(bundle),
+  );
+  const [whole, bare] = [
+    await bytecodeBytes(bundle),
+    await bytecodeBytes(withoutCatalogue(bundle)),
+  ].map(bytes => (bytes / 1e6).toFixed(1));
+  console.log(`      ${platform} bytecode: ${whole} MB, ${bare} MB without the catalogue`);
+}
+
+const CHECKS: typeof PROJECT_CHECKS = {
+  ...PROJECT_CHECKS,
+
+  async 'autolinking takes Mapbox only with a token'() {
+    assert.deepEqual(await linked(), NATIVE_LIBRARIES);
+    assert.deepEqual(await linked(TOKEN), [...NATIVE_LIBRARIES, '@rnmapbox/maps'].sort());
+  },
+
+  async 'codegen gives what the native modules implement'() {
+    await run(process.execPath, [
+      'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+      '-p',
+      '.',
+      '-t',
+      'all',
+      '-o',
+      scratch,
+    ]);
+    const files = readdirSync(scratch, { recursive: true, encoding: 'utf8' });
+    const generated = (name: string) =>
+      readFileSync(
+        join(
+          scratch,
+          files.find(file => file.endsWith(name))!,
+        ),
+        'utf8',
+      );
+    assert.match(
+      generated('NativeLightsWidgetSpec.java'),
+      /abstract void saveSnapshot\(String json\)/,
+    );
+    assert.match(generated('LightsWidgetSpec.h'), /saveSnapshot:\(NSString \*\)json/);
+    assert.match(generated('RCTModuleProviders.mm'), /"NativeLightsWidget": @"LightsWidgetModule"/);
+  },
+
+  'the Android release bundle has no demo or Mapbox, and compiles': () => checkBundle('android'),
+  'the iOS release bundle likewise': () => checkBundle('ios'),
+
+  async 'a bundle that is given a token holds it and Mapbox'() {
+    const bundle = await releaseBundle('android', TOKEN);
+    assert(bundle.includes(TOKEN) && bundle.includes('RNMBX'));
+  },
+};
+
+async function main() {
+  let failed = 0;
+  for (const [name, check] of Object.entries(CHECKS)) {
+    try {
+      await check();
+      console.log(`ok    ${name}`);
+    } catch (error) {
+      failed++;
+      console.log(`FAIL  ${name}\n${error}`);
+    }
+  }
+  console.log(`${Object.keys(CHECKS).length - failed} passed, ${failed} failed`);
+  process.exit(failed > 0 ? 1 : 0);
+}
+
+main();
