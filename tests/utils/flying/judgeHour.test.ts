@@ -243,3 +243,18 @@ describe('runways', () => {
     ).toEqual(['noRunway']);
   });
 });
+
+test('a one-way runway into the wind is green', () => {
+  expect(judge({}, { runways: [aRunway({ use: 'firstOnly' })] })).toMatchObject({
+    color: 'green',
+    headwindKt: 6,
+    conditions: { runways: 'usable' },
+  });
+});
+
+test('a wind that is missing is not listed as a passed check', () => {
+  expect(judge({ windKt: null, gustKt: null }).checks.map(check => check.rule)).toEqual([
+    'missing',
+    'visibility',
+  ]);
+});
