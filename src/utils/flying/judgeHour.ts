@@ -46,9 +46,11 @@ export function judgeHourBefore(
   for (const rule of RULE_IDS) {
     const verdict = RULES[rule](conditions, context);
     if (verdict) {
-      checks.push({ rule, ...verdict });
-      context.colorSoFar = worseColor(context.colorSoFar, verdict.color);
-      if (verdict.color !== 'green') {
+      // Field by field: without a JIT, spreading here is among the slowest steps of a week.
+      const { color, value, limit, margin, ratio } = verdict;
+      checks.push({ rule, color, value, limit, margin, ratio });
+      context.colorSoFar = worseColor(context.colorSoFar, color);
+      if (color !== 'green') {
         failures.push(rule);
       }
     }

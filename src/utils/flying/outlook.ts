@@ -45,7 +45,7 @@ export function buildOutlook(
         const nextMs = startMs + HOUR_MS;
         const result = judgeAt(startMs, judged.get(nextMs) ?? judgeAt(nextMs));
         judged.set(startMs, result);
-        return { ...result, end: toInstant(endMs), isOver: endMs <= nowMs };
+        return Object.assign(result, { end: toInstant(endMs), isOver: endMs <= nowMs });
       })
       .reverse();
   }
