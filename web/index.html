@@ -6,6 +6,18 @@
     <meta name="referrer" content="no-referrer" />
     <title>Airfield Go/No-Go</title>
     <link rel="icon" href="../assets/icon.svg" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf"
+    />
     <style>
       @font-face {
         font-family: AtkinsonHyperlegibleNext-Regular;

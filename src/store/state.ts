@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { MINUTE_MS } from '../utils/flying/time';
 import type { TextKey, TextValues } from '../utils/i18n/translate';
 import type { FailureKind } from '../utils/openMeteo/failure';
 import { rescuePilot } from './pilotRecord';
@@ -45,7 +46,12 @@ export const blankState = (): AppState => ({
 
 export const store = createStore<AppState>(blankState);
 
-export const tick = () => store.setState({ nowMs: Date.now() });
+/** Within one minute nothing on screen changes, so nothing is worked out or drawn again. */
+export function tick() {
+  if (Math.floor(Date.now() / MINUTE_MS) !== Math.floor(store.getState().nowMs / MINUTE_MS)) {
+    store.setState({ nowMs: Date.now() });
+  }
+}
 
 export const showToast = (key: TextKey, values?: TextValues) =>
   store.setState({ toast: { key, values } });

@@ -51,8 +51,8 @@ export function parseEnd(text: string): RunwayEnd | null {
 }
 
 export function endNames(designator: string): [first: string, second: string] {
-  const [first = '', second = ''] = designator.split('/');
-  return [first, second];
+  const slash = designator.indexOf('/');
+  return slash < 0 ? [designator, ''] : [designator.slice(0, slash), designator.slice(slash + 1)];
 }
 
 export const swapEnds = (designator: string) => endNames(designator).reverse().join('/');

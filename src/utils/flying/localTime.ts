@@ -5,13 +5,15 @@ import type { LocalClock, LocalDate } from './model';
 import { DAY_MS, MINUTE_MS } from './time';
 
 /** The local time as if it were UTC: whole days and hours can be read from it by division. */
-export function wallClockMs(ms: number, timeZone: string): number {
+export function wallClockIn(timeZone: string): (ms: number) => number {
   const zone = moment.tz.zone(timeZone);
   if (!zone) {
     throw new Error(`Unknown time zone: ${timeZone}`);
   }
-  return ms - zone.utcOffset(ms) * MINUTE_MS;
+  return ms => ms - zone.utcOffset(ms) * MINUTE_MS;
 }
+
+export const wallClockMs = (ms: number, timeZone: string) => wallClockIn(timeZone)(ms);
 
 const wallClockText = (ms: number, timeZone: string) =>
   new Date(wallClockMs(ms, timeZone)).toISOString();

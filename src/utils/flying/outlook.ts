@@ -33,9 +33,10 @@ export function buildOutlook(
   const records = recordsByTime(forecast?.hours ?? []);
   const expired = forecast !== null && freshnessOf(forecast.fetchedAt, nowMs) === 'expired';
 
+  const judged = new Map<number, HourResult>();
+
   /** Backwards, so that each hour is judged once and then serves as the next of the one before. */
   function judgeDaylight(hours: DaylightHour[]): SlotHour[] {
-    const judged = new Map<number, HourResult>();
     const judgeAt = (ms: number, next?: HourResult) =>
       judgeHourBefore(next, records.get(ms) ?? emptyRecord(ms), airfield, limits);
 
@@ -65,7 +66,10 @@ export function buildOutlook(
   }
 
   return weekAt(airfield, nowMs).map(day => {
-    const slots = SLOT_NAMES.map(slot => slotOf(day, slot));
+    const slots = [...SLOT_NAMES]
+      .reverse()
+      .map(slot => slotOf(day, slot))
+      .reverse();
     return {
       date: day.date,
       ...day.sun,

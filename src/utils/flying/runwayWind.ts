@@ -53,7 +53,7 @@ export function windComponents(wind: Wind, headingDeg: number) {
 export function endWinds(runway: UsableRunway, wind: Wind): EndWind[] {
   const { headingTrueDeg, headingEstimated, use } = runway;
   const { headwindKt, crossKt, gustCrossKt, fromRight } = windComponents(wind, headingTrueDeg);
-  const [first, second] = endNames(runway.designator);
+  const { 0: first, 1: second } = endNames(runway.designator);
 
   const end = (name: string, turnDeg: number, headKt: number, right: boolean): EndWind => ({
     name,
@@ -81,6 +81,11 @@ export function endWinds(runway: UsableRunway, wind: Wind): EndWind[] {
 /** Within the tailwind limit if any end is; then least crosswind, most headwind, first listed. */
 export function bestEnd(ends: EndWind[], maxTailKt: number): EndWind | null {
   const allowed = ends.filter(end => end.tailKt <= maxTailKt);
-  const candidates = allowed.length > 0 ? allowed : [...ends];
-  return candidates.sort((a, b) => a.crossKt - b.crossKt || b.headwindKt - a.headwindKt)[0] ?? null;
+  let best: EndWind | null = null;
+  for (const end of allowed.length > 0 ? allowed : ends) {
+    if (!best || (end.crossKt - best.crossKt || best.headwindKt - end.headwindKt) < 0) {
+      best = end;
+    }
+  }
+  return best;
 }

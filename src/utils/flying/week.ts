@@ -1,5 +1,5 @@
 import { isDaylight, sunTimes, type SunTimes } from './daylight';
-import { addDays, fromLocal, localDate, wallClockMs } from './localTime';
+import { addDays, fromLocal, localDate, wallClockIn, wallClockMs } from './localTime';
 import type { Airfield, LocalDate, SlotName } from './model';
 import { slotOfHour } from './slots';
 import { DAY_MS, HOUR_MS, hourStart } from './time';
@@ -36,9 +36,10 @@ export function weekAt(airfield: Airfield, nowMs: number): LocalDay[] {
     civilDusk ? [Date.parse(civilDusk)] : [],
   );
 
+  const wallClock = wallClockIn(timeZone);
   const todayWallMs = Date.parse(today);
   for (let ms = hourStart(noonMs - DAY_MS); ms < noonMs + DAYS_SHOWN * DAY_MS; ms += HOUR_MS) {
-    const sinceMidnightMs = wallClockMs(ms, timeZone) - todayWallMs;
+    const sinceMidnightMs = wallClock(ms) - todayWallMs;
     const day = days[Math.floor(sinceMidnightMs / DAY_MS)];
     if (day && isDaylight(ms, airfield)) {
       day.hours.push({

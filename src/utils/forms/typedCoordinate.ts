@@ -16,7 +16,8 @@ const SHAPE = /^([-+]?) *([NSEWO]?) *([\d.,°'" :]+?) *([NSEWO]?)$/;
 /** The charts' run-together form: 4014N, 401406N, 0040134W, 401406.5N. */
 const COMPACT: Record<Axis, RegExp> = {
   lat: /^(\d{2})(\d{2})(\d{2})?(\.\d+)?$/,
-  lon: /^(\d{2}|\d{3})(\d{2})(\d{2})?(\.\d+)?$/,
+  // Not four digits: 4026W is likelier a slip for 4.026 W than 40°26'.
+  lon: /^(?=\d{5})(\d{2}|\d{3})(\d{2})(\d{2})?(\.\d+)?$/,
 };
 
 /** Degrees, then minutes and seconds if given. Null unless only the last has decimals and any marks are in order. */

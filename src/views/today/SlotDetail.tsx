@@ -97,11 +97,11 @@ export function SlotDetail({
       {slot.color !== 'unknown' && (
         <HourIndex slot={slot} timeZone={timeZone} onPick={scrollToHour} />
       )}
-      <DayWindow day={day} timeZone={timeZone} />
-      <SunTimes day={day} timeZone={timeZone} />
 
       {showsHours && (
         <>
+          <DayWindow day={day} timeZone={timeZone} />
+          <SunTimes day={day} timeZone={timeZone} />
           {slot.hours.map(hour => (
             <View
               key={hour.time}

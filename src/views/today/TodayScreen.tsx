@@ -1,5 +1,5 @@
 import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
-import { useLayoutEffect, useState } from 'react';
+import { memo, useLayoutEffect, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { Advisory } from '../../components/Advisory';
 import { Button, IconButton } from '../../components/Button';
@@ -61,7 +61,8 @@ function RefreshButton({ airfield }: { airfield: Airfield }) {
   );
 }
 
-function Week({ airfield }: { airfield: Airfield }) {
+/** Memoised, so that opening a slot does not draw the week behind it again. */
+const Week = memo(function WeekOf({ airfield }: { airfield: Airfield }) {
   const theme = useTheme();
   const days = useOutlook(airfield);
   // The spinner answers a pull only: on iOS, showing it unasked pushes the lights down the screen.
@@ -92,7 +93,7 @@ function Week({ airfield }: { airfield: Airfield }) {
       </Page>
     </Screen>
   );
-}
+});
 
 export function TodayScreen({ route, navigation }: MaterialTopTabScreenProps<TabParams, 'Today'>) {
   const { t } = useFormat();

@@ -39,6 +39,7 @@ test.each<[string, 'lat' | 'lon', number | string]>([
   ['0040134W', 'lon', -4.026111],
   ['N40 14.1', 'lat', 40.235],
   [`-0°30'`, 'lon', -0.5],
+  ['4026W', 'lon', -4026],
   ['-4 W', 'lon', 'signAndLetter'],
   ['4 W', 'lat', 'wrongLetter'],
   ['407506N', 'lat', 'overSixty'],
