@@ -43,16 +43,21 @@ export async function releaseBundle(
   return readFileSync(output, 'utf8');
 }
 
-export async function bytecodeBytes(bundle: string): Promise<number> {
-  const [source, bytecode] = [join(scratch, 'source.js'), join(scratch, 'source.hbc')];
+async function bytecodeBytes(bundle: string): Promise<number> {
+  const folder = mkdtempSync(join(scratch, 'hermes-'));
+  const [source, bytecode] = [join(folder, 'source.js'), join(folder, 'source.hbc')];
   writeFileSync(source, bundle);
   await run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, source]);
   return statSync(bytecode).size;
 }
 
 /** The catalogue's three tables are the only lines of a megabyte or more. */
-export const withoutCatalogue = (bundle: string) =>
+const withoutCatalogue = (bundle: string) =>
   bundle
     .split('\n')
     .filter(line => line.length < 1e6)
     .join('\n');
+
+/** With the catalogue, and without. */
+export const bytecodeSizes = (bundle: string) =>
+  Promise.all([bundle, withoutCatalogue(bundle)].map(bytecodeBytes));

@@ -2,14 +2,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  bytecodeBytes,
-  reactNative,
-  releaseBundle,
-  run,
-  scratch,
-  withoutCatalogue,
-} from './bundles';
+import { bytecodeSizes, reactNative, releaseBundle, run, scratch } from './bundles';
 import { PROJECT_CHECKS } from './nativeProjects';
 
 const TOKEN = 'not-a-real-token';
@@ -40,10 +33,7 @@ async function checkBundle(platform: 'android' | 'ios') {
   assert(
     bundle.includes('api.open-meteo.com') && !/weather is made up|madeUpHour|RNMBX/.test(bundle),
   );
-  const [whole, bare] = [
-    await bytecodeBytes(bundle),
-    await bytecodeBytes(withoutCatalogue(bundle)),
-  ].map(bytes => (bytes / 1e6).toFixed(1));
+  const [whole, bare] = (await bytecodeSizes(bundle)).map(bytes => (bytes / 1e6).toFixed(1));
   console.log(`      ${platform} bytecode: ${whole} MB, ${bare} MB without the catalogue`);
 }
 

@@ -94,12 +94,12 @@ export function SlotDetail({
           onPress={() => refresh(airfield.id)}
         />
       )}
-      {slot.color !== 'unknown' && (
-        <HourIndex slot={slot} timeZone={timeZone} onPick={scrollToHour} />
-      )}
 
       {showsHours && (
         <>
+          {slot.color !== 'unknown' && (
+            <HourIndex slot={slot} timeZone={timeZone} onPick={scrollToHour} />
+          )}
           <DayWindow day={day} timeZone={timeZone} />
           <SunTimes day={day} timeZone={timeZone} />
           {slot.hours.map(hour => (
