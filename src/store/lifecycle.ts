@@ -25,11 +25,15 @@ export function launch() {
   backgroundRefresh.register(backgroundCheck);
 }
 
-export function setConnected(isConnected: boolean) {
+export async function setConnected(isConnected: boolean) {
   const hasReconnected = isConnected && !store.getState().isConnected;
   store.setState({ isConnected });
   if (hasReconnected) {
-    refresh();
+    await refresh();
+    // That may have joined a request sent while still offline, so what failed gets a second try.
+    if (Object.values(store.getState().failures).some(Boolean)) {
+      await refresh();
+    }
   }
 }
 

@@ -1,6 +1,6 @@
 import { deleteAirfield, saveAirfield } from '../../src/store/airfields';
 import { forecastOf } from '../../src/store/forecasts';
-import { clearAllData } from '../../src/store/lifecycle';
+import { clearAllData, setConnected } from '../../src/store/lifecycle';
 import { loadLogbook, saveFlight } from '../../src/store/logbook';
 import { refresh } from '../../src/store/refresh';
 import { store } from '../../src/store/state';
@@ -84,4 +84,12 @@ test('deleting the home airfield hands home on, blanks the widget and leaves fli
   expect(storedRecord('pilot').airfields).toEqual([{ ...north, isHome: true }]);
   expect(phone.widget).toBeNull();
   expect(loadLogbook().flights[0].airfieldName).toBe('Renamed');
+});
+
+test('a reconnection tries again after a request that was already failing', async () => {
+  launchAs();
+  world.weather.behaviour = { kind: 'status', status: 500 };
+  await setConnected(false);
+  await Promise.all([refresh(), setConnected(true)]);
+  expect(world.weather.requests).toHaveLength(2);
 });
