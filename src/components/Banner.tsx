@@ -3,23 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { SPACE } from '../utils/theme/spacing';
 import { panel } from '../utils/theme/surfaces';
-import { Icon } from './Icon';
-import { Row, Stack } from './Stack';
-import { Text } from './Text';
+import { Notice } from './Notice';
+import { Stack } from './Stack';
 
-/** Something that the pilot should know. It is never coloured, since colours mean lights. */
+/** Something that the pilot should know. */
 export function Banner({ message, children }: { message: string; children?: ReactNode }) {
   const theme = useTheme();
   return (
     <Stack gap="sm" role="status" style={[styles.banner, panel(theme)]}>
-      <Row>
-        <Icon name="notice" size={20} />
-        <Stack grow>
-          <Text size="small" bold>
-            {message}
-          </Text>
-        </Stack>
-      </Row>
+      <Notice message={message} iconSize={20} />
       {children}
     </Stack>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Icon } from './Icon';
-import { Row, Stack } from './Stack';
+import { Notice } from './Notice';
+import { Stack } from './Stack';
 import { Text } from './Text';
 
 export interface LabelProps {
@@ -10,16 +10,7 @@ export interface LabelProps {
 }
 
 export function ErrorText({ message }: { message: string }) {
-  return (
-    <Row gap="xs" role="alert">
-      <Icon name="notice" size={18} />
-      <Stack grow>
-        <Text size="small" bold>
-          {message}
-        </Text>
-      </Stack>
-    </Row>
-  );
+  return <Notice message={message} gap="xs" role="alert" />;
 }
 
 /** A control with its label above and its error, or else its hint, below. */

@@ -66,6 +66,7 @@ export function buildOutlook(
   }
 
   return weekAt(airfield, nowMs).map(day => {
+    // Afternoon first, so that a slot's last hour finds its next one already judged.
     const slots = [...SLOT_NAMES]
       .reverse()
       .map(slot => slotOf(day, slot))

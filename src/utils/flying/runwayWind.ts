@@ -53,6 +53,7 @@ export function windComponents(wind: Wind, headingDeg: number) {
 export function endWinds(runway: UsableRunway, wind: Wind): EndWind[] {
   const { headingTrueDeg, headingEstimated, use } = runway;
   const { headwindKt, crossKt, gustCrossKt, fromRight } = windComponents(wind, headingTrueDeg);
+  // By index: array destructuring runs an iterator, which is slow without a JIT.
   const { 0: first, 1: second } = endNames(runway.designator);
 
   const end = (name: string, turnDeg: number, headKt: number, right: boolean): EndWind => ({

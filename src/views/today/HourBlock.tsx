@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Facts } from '../../components/Facts';
 import { Icon } from '../../components/Icon';
 import { LightGlyph } from '../../components/LightGlyph';
+import { Notice } from '../../components/Notice';
 import { RunwayDiagram } from '../../components/RunwayDiagram';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -82,16 +83,7 @@ export const HourBlock = memo(function Hour({ hour, airfield, setsLight }: Props
             setsLight={setsLight && index === 0}
           />
         ))}
-        {words.thinAir && (
-          <Row>
-            <Icon name="notice" size={18} />
-            <Stack grow>
-              <Text size="small" bold>
-                {words.thinAir}
-              </Text>
-            </Stack>
-          </Row>
-        )}
+        {words.thinAir && <Notice message={words.thinAir} />}
       </Stack>
       {isOpen && <HourChecks hour={hour} timeZone={airfield.timeZone} />}
     </Stack>
