@@ -6,6 +6,8 @@ interface Posted {
   title: string;
   body: string;
   data: object;
+  android: { channelId: string };
+  ios: object;
 }
 
 export const newPhone = () => ({
@@ -13,6 +15,9 @@ export const newPhone = () => ({
   isFull: false,
   allowsNotifications: true,
   notifications: [] as Posted[],
+  channels: [] as object[],
+  /** The notification whose tap started the app, on Android. */
+  launchedBy: null as object | null,
   finishedTasks: [] as string[],
 });
 
@@ -21,7 +26,7 @@ export const phone = {
   ...newPhone(),
   widget: null as WidgetSnapshot | null,
   listeners: {} as Record<
-    'network' | 'notification' | 'headless' | 'fetch' | 'fetchTimeout',
+    'network' | 'notification' | 'backgroundNotification' | 'headless' | 'fetch' | 'fetchTimeout',
     Listener
   >,
 };
@@ -33,7 +38,8 @@ const listen = (name: keyof typeof phone.listeners) => (listener: Listener) => {
 
 const mmkv = {
   getString: (key: string) => phone.stored.get(key) ?? null,
-  setString: (key: string, value: string) => !phone.isFull && Boolean(phone.stored.set(key, value)),
+  // Like the library, it answers true even when nothing was written.
+  setString: (key: string, value: string) => phone.isFull || Boolean(phone.stored.set(key, value)),
   removeItem: (key: string) => phone.stored.delete(key),
   clearStore: () => Boolean((phone.stored = new Map())),
 };
@@ -55,13 +61,14 @@ export const notifeeModule = {
   requestPermission: settings,
   getNotificationSettings: settings,
   isChannelBlocked: async () => false,
-  createChannel: async () => {},
+  createChannel: async (channel: object) => phone.channels.push(channel),
   displayNotification: async (posted: Posted) => phone.notifications.push(posted),
   getDisplayedNotifications: async () => phone.notifications,
   cancelNotification: async (id: string) =>
     (phone.notifications = phone.notifications.filter(posted => posted.id !== id)),
   cancelAllNotifications: async () => (phone.notifications = []),
-  onBackgroundEvent() {},
+  getInitialNotification: async () => phone.launchedBy,
+  onBackgroundEvent: listen('backgroundNotification'),
   onForegroundEvent: listen('notification'),
 };
 

@@ -6,7 +6,9 @@ const mmkv = new MMKVLoader().withInstanceID('airfield-go-no-go').disableIndexin
 export const storage: KeyValueStorage = {
   read: key => mmkv.getString(key) ?? null,
   write(key, value) {
-    if (!mmkv.setString(key, value)) {
+    // The library answers true even when MMKV could not grow its file, so the value is read back.
+    mmkv.setString(key, value);
+    if (mmkv.getString(key) !== value) {
       throw new Error(`MMKV did not store ${key}`);
     }
   },
