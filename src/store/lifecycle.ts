@@ -6,7 +6,7 @@ import { forgetLoadedForecasts } from './forecasts';
 import { readLogbook } from './logbook';
 import { readPilot } from './pilotRecord';
 import { publishWidget } from './publishWidget';
-import { backgroundCheck, refresh } from './refresh';
+import { backgroundCheck, refresh, requestsUnderWay } from './refresh';
 import { blankState, showToast, store } from './state';
 
 /** Takes up what is stored now, in place of what was read before. */
@@ -22,6 +22,7 @@ export function reload() {
 export function launch() {
   store.setState(blankState());
   reload();
+  notifier.listen();
   backgroundRefresh.register(backgroundCheck);
 }
 
@@ -29,11 +30,9 @@ export async function setConnected(isConnected: boolean) {
   const hasReconnected = isConnected && !store.getState().isConnected;
   store.setState({ isConnected });
   if (hasReconnected) {
+    // A refresh would join a request that was sent while offline, and fail with it.
+    await requestsUnderWay();
     await refresh();
-    // That may have joined a request sent while still offline, so what failed gets a second try.
-    if (Object.values(store.getState().failures).some(Boolean)) {
-      await refresh();
-    }
   }
 }
 

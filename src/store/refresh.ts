@@ -14,6 +14,8 @@ import { showToast, store, tick } from './state';
 let queue: Promise<unknown> = Promise.resolve();
 const pending = new Map<string, { airfield: Airfield; outcome: Promise<FailureKind | null> }>();
 
+export const requestsUnderWay = () => queue;
+
 const setRefreshing = (id: string, isRefreshing: boolean) =>
   store.setState(({ refreshing }) => ({ refreshing: { ...refreshing, [id]: isRefreshing } }));
 

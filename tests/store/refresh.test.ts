@@ -93,3 +93,11 @@ test('a reconnection tries again after a request that was already failing', asyn
   await Promise.all([refresh(), setConnected(true)]);
   expect(world.weather.requests).toHaveLength(2);
 });
+
+test('a reconnection that is told to slow down asks only once', async () => {
+  launchAs();
+  world.weather.behaviour = { kind: 'status', status: 429 };
+  await setConnected(false);
+  await setConnected(true);
+  expect(world.weather.requests).toHaveLength(1);
+});

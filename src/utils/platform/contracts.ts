@@ -32,6 +32,8 @@ export interface AlertMessage {
 }
 
 export interface AlertNotifier {
+  /** Called once at start-up, outside React, so that no tap is missed. */
+  listen(): void;
   /** Prompts where the system still allows it. Never rejects. */
   requestPermission(): Promise<Permission>;
   /** Never prompts and never rejects. Not yet asked counts as denied. */

@@ -10,6 +10,8 @@ import { newId } from '../ids/newId';
 import type { AlertNotifier, Permission } from './contracts';
 
 const CHANNEL_ID = 'flying-slots';
+/** Notifee is silent unless it is given one. */
+const sound = 'default';
 
 let openListener: ((airfieldId: string) => void) | null = null;
 /** A tap that arrived before the screens were there. */
@@ -28,9 +30,6 @@ async function onEvent({ type, detail }: Event) {
   }
 }
 
-// Notifee wants its background handler set outside React, before any event can arrive.
-notifee.onBackgroundEvent(onEvent);
-
 async function permissionOf(settings: Promise<NotificationSettings>): Promise<Permission> {
   const allowed = (await settings).authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   return allowed && !(await notifee.isChannelBlocked(CHANNEL_ID)) ? 'granted' : 'denied';
@@ -43,18 +42,25 @@ const asText = (text: string) =>
     : text;
 
 export const notifier: AlertNotifier = {
+  listen() {
+    notifee.onBackgroundEvent(onEvent);
+    notifee.onForegroundEvent(onEvent);
+  },
+
   requestPermission: () => permissionOf(notifee.requestPermission()).catch(() => 'denied'),
   currentPermission: () => permissionOf(notifee.getNotificationSettings()).catch(() => 'denied'),
 
   async schedule({ airfieldId }, { title, body, channelName }) {
-    await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound });
     await notifee.displayNotification({
       id: `${airfieldId}/${newId()}`,
       title: asText(title),
       body: asText(body),
       data: { airfieldId },
+      ios: { sound },
       android: {
         channelId: CHANNEL_ID,
+        sound,
         smallIcon: 'ic_notification',
         pressAction: { id: 'default' },
         style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
@@ -82,10 +88,8 @@ export const notifier: AlertNotifier = {
         .getInitialNotification()
         .then(initial => reportTap(initial?.notification.data?.airfieldId));
     }
-    const stop = notifee.onForegroundEvent(onEvent);
     return () => {
       openListener = null;
-      stop();
     };
   },
 

@@ -14,6 +14,9 @@ function close(matches: (airfieldId: string) => boolean) {
 }
 
 export const notifier: AlertNotifier = {
+  // Each notification has its own handler.
+  listen() {},
+
   requestPermission: async () =>
     supported && (await Notification.requestPermission()) === 'granted' ? 'granted' : 'denied',
   currentPermission: async () =>
