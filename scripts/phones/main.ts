@@ -3,7 +3,9 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { bytecodeSizes, reactNative, releaseBundle, run, scratch } from './bundles';
+import type { Checks } from './nativeFiles';
 import { PROJECT_CHECKS } from './nativeProjects';
+import { XCODE_CHECKS } from './xcodeProject';
 
 const TOKEN = 'not-a-real-token';
 const NATIVE_LIBRARIES = [
@@ -37,8 +39,9 @@ async function checkBundle(platform: 'android' | 'ios') {
   console.log(`      ${platform} bytecode: ${whole} MB, ${bare} MB without the catalogue`);
 }
 
-const CHECKS: typeof PROJECT_CHECKS = {
+const CHECKS: Checks = {
   ...PROJECT_CHECKS,
+  ...XCODE_CHECKS,
 
   async 'autolinking takes Mapbox only with a token'() {
     assert.deepEqual(await linked(), NATIVE_LIBRARIES);

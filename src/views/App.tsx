@@ -24,7 +24,8 @@ function CurrentToast() {
   return toast && <Toast message={t(toast.key, toast.values)} />;
 }
 
-export function App() {
+/** `launchUrl` is the link that opened the app on iOS, where `Linking` cannot tell: see SceneDelegate.swift. */
+export function App({ launchUrl }: { launchUrl?: string }) {
   const theme = useTheme();
   const { lang } = useFormat();
   useKeepCurrent();
@@ -43,7 +44,7 @@ export function App() {
             {weatherSource.demoNotice[lang]}
           </Text>
         )}
-        <Navigation />
+        <Navigation launchUrl={launchUrl} />
         <CurrentToast />
       </View>
     </SafeAreaProvider>

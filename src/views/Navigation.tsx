@@ -28,7 +28,7 @@ import { SlotScreen } from './today/SlotScreen';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<StackParams>();
 
-export function Navigation() {
+export function Navigation({ launchUrl }: { launchUrl?: string }) {
   const palette = useTheme();
   const { t } = useFormat();
   const stage = useAppState(state => (state.pilotTrouble === 'newer' ? 'newer' : stageOf(state)));
@@ -57,7 +57,7 @@ export function Navigation() {
     <NavigationContainer
       ref={container}
       theme={theme}
-      linking={LINKING}
+      linking={launchUrl ? { ...LINKING, getInitialURL: () => launchUrl } : LINKING}
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReady(true)}
     >

@@ -9,7 +9,11 @@ jest.mock('react-native-mmkv-storage', () => require('./phone').mmkvModule);
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfoModule);
 jest.mock('@notifee/react-native', () => require('./phone').notifeeModule);
 jest.mock('react-native-background-fetch', () => require('./phone').backgroundFetchModule);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('../../src/utils/platform/NativeLightsWidget', () => require('./phone').widgetModule);
 // Nothing can reach the real service: `setUpWorld` fills in a loopback address.
 jest.mock('../../src/utils/platform/weatherSource', () => ({

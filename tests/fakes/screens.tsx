@@ -8,9 +8,9 @@ const SIZE = { width: 360, height: 692, scale: 2, fontScale: 1 };
 /** Lets requests under way finish, and draws what they bring. */
 export const settle = () => act(() => refresh());
 
-export async function openApp() {
+export async function openApp(launchUrl?: string) {
   Dimensions.set({ window: SIZE, screen: SIZE });
-  render(<App />);
+  render(<App launchUrl={launchUrl} />);
   await screen.findAllByRole('button', {}, { timeout: 30_000 });
   await settle();
 }

@@ -87,11 +87,13 @@ test('one snapshot rolls over at the airfield’s midnight, goes stale and expir
   const faces = [NOW, midnight - 1, midnight, NOW + 48 * HOUR_MS + 1].map(ms =>
     widgetFace(phone.widget!, ms),
   );
-  expect(faces.map(({ status, slots }) => [status.split(' ')[0], slots[1].color])).toEqual([
-    ['Updated', 'green'],
-    ['Old', 'green'],
-    ['Old', 'red'],
-    ['Forecast', 'unknown'],
+  expect(
+    faces.map(({ day, status, slots }) => [day, status.split(' ')[0], slots[1].color]),
+  ).toEqual([
+    ['Friday\u00a04', 'Updated', 'green'],
+    ['Friday\u00a04', 'Old', 'green'],
+    ['Saturday\u00a05', 'Old', 'red'],
+    ['', 'Forecast', 'unknown'],
   ]);
 });
 

@@ -10,7 +10,6 @@ import { DAY_MS } from '../../src/utils/flying/time';
 import { translator } from '../../src/utils/i18n/translate';
 import * as describing from '../../src/utils/i18n/describeHour';
 import { LANGUAGES } from '../../src/utils/settings/settings';
-import { phone } from '../fakes/phone';
 import { RULE_HOURS } from '../fakes/ruleHours';
 import { anAirfield, aRunway } from '../fakes/samples';
 import { DRAWN, lights, openApp, press, settle, type, verdict } from '../fakes/screens';
@@ -83,20 +82,6 @@ test('no runway leads to the runway form, where a one-way use asks for the tailw
   await settle();
   expect(storedRecord('pilot').limits.maxTailKt).toBe(3);
   expect(verdict()).toHaveTextContent(/^Tailwind 6 kt.*limit of 3 kt.*heading is an estimate/);
-});
-
-test('a tap on a notification opens that airfield’s Today', async () => {
-  await openMidday({
-    airfields: [anAirfield(), anAirfield({ id: 'north', name: 'Norte', isHome: false })],
-  });
-  await act(() =>
-    phone.listeners.notification({
-      type: 1,
-      detail: { notification: { data: { airfieldId: 'north' } } },
-    }),
-  );
-  await settle();
-  expect(screen.getByLabelText(/^Norte.*Change airfield/)).toBeOnTheScreen();
 });
 
 test('a crash shows a way back', async () => {

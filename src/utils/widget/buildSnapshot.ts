@@ -34,6 +34,7 @@ export function buildSnapshot(
     days: days.map(({ date, slots }) => ({
       start: fromLocal(date, '00:00', timeZone),
       end: fromLocal(addDays(date, 1), '00:00', timeZone),
+      label: format.longDay(date),
       slots: slots.map(slot => {
         const name = t(`slot.${slot.slot}`);
         const { short, heading } = explainSlot(format, slot, timeZone);

@@ -20,6 +20,8 @@ export interface WidgetSnapshot {
 export interface WidgetDay {
   start: number;
   end: number;
+  /** "Friday 8". The system may redraw late, and yesterday's green must not pass for today's. */
+  label: string;
   /** Morning, midday and afternoon. */
   slots: WidgetSlot[];
 }

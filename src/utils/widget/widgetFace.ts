@@ -4,10 +4,11 @@ import type { WidgetSlot, WidgetSnapshot } from './snapshotShape';
 export function widgetFace(
   snapshot: WidgetSnapshot,
   nowMs: number,
-): { status: string; slots: WidgetSlot[] } {
+): { day: string; status: string; slots: WidgetSlot[] } {
   const day = snapshot.days.find(({ start, end }) => start <= nowMs && nowMs < end);
   if (!day || nowMs > snapshot.expiresAt) {
     return {
+      day: '',
       status: snapshot.expiredLabel,
       slots: snapshot.days[0]!.slots.map(({ name }) => ({
         name,
@@ -18,6 +19,7 @@ export function widgetFace(
     };
   }
   return {
+    day: day.label,
     status: nowMs > snapshot.staleAt ? snapshot.staleLabel : snapshot.updatedLabel,
     slots: day.slots,
   };

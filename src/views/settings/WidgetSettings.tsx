@@ -32,6 +32,7 @@ function Preview() {
       <Text bold={face !== null}>{snapshot?.airfieldName ?? t('widget.blank')}</Text>
       {face && (
         <>
+          {face.day !== '' && <Text size="small">{face.day}</Text>}
           <Columns gap="xs">
             {face.slots.map(({ name, color, reason, spoken }) => (
               <View

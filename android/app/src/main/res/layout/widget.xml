@@ -6,14 +6,27 @@
     android:orientation="vertical"
     android:padding="10dp"
     android:background="@drawable/widget_background">
-    <TextView
-        android:id="@+id/airfield"
-        android:layout_width="wrap_content"
+    <LinearLayout
+        android:layout_width="match_parent"
         android:layout_height="wrap_content"
-        android:text="@string/widget_blank"
-        android:textColor="#0E1418"
-        android:textStyle="bold"
-        android:maxLines="2" />
+        android:orientation="horizontal">
+        <TextView
+            android:id="@+id/airfield"
+            android:layout_width="0dp"
+            android:layout_height="wrap_content"
+            android:layout_weight="1"
+            android:text="@string/widget_blank"
+            android:textColor="#0E1418"
+            android:textStyle="bold"
+            android:ellipsize="end"
+            android:maxLines="2" />
+        <TextView
+            android:id="@+id/day"
+            android:layout_width="wrap_content"
+            android:layout_height="wrap_content"
+            android:layout_marginStart="8dp"
+            android:textColor="#0E1418" />
+    </LinearLayout>
     <LinearLayout
         android:id="@+id/slots"
         android:layout_width="match_parent"
