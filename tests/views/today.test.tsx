@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { tick } from '../../src/store/state';
 import { HOUR_MS } from '../../src/utils/flying/time';
 import { phone } from '../fakes/phone';
-import { lights, openApp, press, returnToApp, settle } from '../fakes/screens';
+import { anAirfield } from '../fakes/samples';
+import { lights, openApp, press, returnToApp, settle, verdict } from '../fakes/screens';
 import { NOW, weekWith } from '../fakes/weather';
 import { launchAs, setUpWorld, world } from '../fakes/world';
 
@@ -52,4 +53,12 @@ test('with no forecast, Today says why and offers a retry', async () => {
   await press('Try again');
   await settle();
   expect(lights(/green/)).toHaveLength(21);
+});
+
+test('in polar night fine weather is grey, and the slot says why', async () => {
+  launchAs({ airfields: [anAirfield({ lat: -80 })] });
+  await openApp();
+  expect(lights(/unknown/)).toHaveLength(21);
+  await press(/^Friday\s4, midday/);
+  expect(verdict()).toHaveTextContent(/No daylight/);
 });
