@@ -15,10 +15,11 @@ interface XcodeObject {
 }
 
 const PROJECT = 'ios/AirfieldGoNoGo.xcodeproj/project.pbxproj';
+const INFO_PLIST = 'ios/AirfieldGoNoGo/Info.plist';
 const SHARED_SOURCE = 'ios/LightsWidget/SnapshotFile.swift';
 
 const readPlist = (path: string) => plist.parse(read(path)) as PlistObject;
-const appInfo = () => readPlist('ios/AirfieldGoNoGo/Info.plist');
+const appInfo = () => readPlist(INFO_PLIST);
 const projectObjects = () => parse(read(PROJECT)).objects as unknown as Record<string, XcodeObject>;
 
 function builtBy(target: string, phase: 'Sources' | 'Resources' | 'CopyFiles'): string[] {
@@ -49,10 +50,10 @@ export const XCODE_CHECKS: Checks = {
     assert.deepEqual(builtBy('AirfieldGoNoGo', 'CopyFiles'), ['ios/LightsWidget.appex']);
   },
 
-  'the iOS app bundles the fonts that it names'() {
+  'every iOS resource exists, and the app bundles the fonts that it names'() {
     const resources = builtBy('AirfieldGoNoGo', 'Resources');
     assert.deepEqual(
-      resources.filter(path => !existsSync(path)),
+      [...resources, ...builtBy('LightsWidget', 'Resources')].filter(path => !existsSync(path)),
       [],
     );
     assert.deepEqual(
@@ -71,17 +72,15 @@ export const XCODE_CHECKS: Checks = {
   },
 
   'the app and its widget share one App Group'() {
-    assert.deepEqual(
+    const groups = [
       readPlist('ios/AppGroup.entitlements')['com.apple.security.application-groups'],
       found(read(SHARED_SOURCE), /"(group\.[\w.]+)"/g),
-    );
+    ];
+    assert.deepEqual(groups, Array(2).fill(['group.org.airfieldgonogo.app']));
   },
 
   'iOS has no location permission, and no backups'() {
-    assert.deepEqual(
-      Object.keys(appInfo()).filter(key => key.startsWith('NSLocation')),
-      [],
-    );
+    assert.doesNotMatch(read(INFO_PLIST), /NSLocation/);
     assert.equal(appInfo().disableMMKVBackup, true);
   },
 };
