@@ -38,27 +38,23 @@ export const reading = <Schema extends z.ZodMiniType, Value>(
 /** Longer than any number, coordinate or zone. */
 const LONGEST_ENTRY = 60;
 
-function refuseLong({ t, number }: Format, text: string, most: number): Refusal | null {
-  return text.length > most
-    ? new Refusal(t('form.tooLong', { most: number(most), length: number(text.length) }))
-    : null;
-}
+/** A field whose text is trimmed, and refused when too long, before it is read. */
+const entry = <Value>({ t, number }: Format, most: number, read: Reader<Value>) =>
+  reading(z.string(), typed => {
+    const text = typed.trim();
+    return text.length > most
+      ? new Refusal(t('form.tooLong', { most: number(most), length: number(text.length) }))
+      : read(text);
+  });
 
 export const required = <Value>(format: Format, read: Reader<Value>, most = LONGEST_ENTRY) =>
-  reading(z.string(), text =>
-    text.trim()
-      ? (refuseLong(format, text.trim(), most) ?? read(text.trim()))
-      : new Refusal(format.t('form.required')),
-  );
+  entry(format, most, text => (text ? read(text) : new Refusal(format.t('form.required'))));
 
 /** A blank gives null. */
 export const optional = <Value>(format: Format, read: Reader<Value>) =>
-  reading(z.string(), text =>
-    text.trim() ? (refuseLong(format, text.trim(), LONGEST_ENTRY) ?? read(text.trim())) : null,
-  );
+  entry(format, LONGEST_ENTRY, text => (text ? read(text) : null));
 
-export const freeText = (format: Format, most: number) =>
-  reading(z.string(), text => refuseLong(format, text.trim(), most) ?? text.trim());
+export const freeText = (format: Format, most: number) => entry(format, most, text => text);
 
 /** What a field holds when its reader accepts it, for hints that follow the typing. */
 export function accepted<Value>(read: Reader<Value>, text: string): Value | null {
