@@ -2,7 +2,7 @@ import type { HourResult } from '../flying/judgeHour';
 import type { Finding, RuleId } from '../flying/rules';
 import { HOUR_MS, toInstant } from '../flying/time';
 import { toShown, type Quantity } from '../flying/units';
-import { roundTo, uncapitalised, type Format } from './format';
+import { MOST_DIGITS, roundTo, uncapitalised, type Format } from './format';
 
 /** What the value of each rule is measured in. */
 const QUANTITIES: Partial<Record<RuleId, Quantity>> = {
@@ -20,8 +20,6 @@ const QUANTITIES: Partial<Record<RuleId, Quantity>> = {
   icing: 'temperature',
   precipitation: 'precipitation',
 };
-
-const MOST_DIGITS = 3;
 
 const isMinimum = (rule: RuleId) => rule === 'visibility' || rule === 'cloud';
 
@@ -81,19 +79,22 @@ export interface Explanation {
 }
 
 /** A fog finding's number is a hint of damp air, not a measurement, so it stays out of headings. */
-const headline = (format: Format, finding: Finding, hour: HourResult) =>
-  finding.rule === 'fog' ? null : figuresOf(format, finding, hour);
+const headline = ({ rule }: Finding, figures: Figures | null) => (rule === 'fog' ? null : figures);
 
-function headingOf(format: Format, finding: Finding, hour: HourResult): string {
+function headingOf(format: Format, finding: Finding, figures: Figures | null): string {
   const name = format.t(`rule.${finding.rule}.name`);
-  const figures = headline(format, finding, hour);
-  return figures ? `${name} ${figures.value}` : name;
+  const shown = headline(finding, figures);
+  return shown ? `${name} ${shown.value}` : name;
 }
 
-function whyOf(format: Format, finding: Finding, hour: HourResult, timeZone: string): string {
+function whyOf(
+  format: Format,
+  { rule }: Finding,
+  figures: Figures | null,
+  hour: HourResult,
+  timeZone: string,
+): string {
   const { t } = format;
-  const { rule } = finding;
-  const figures = figuresOf(format, finding, hour);
   const { best, baseEstimated, missing } = hour.conditions;
 
   function measured(caveat: string | false = false): string {
@@ -118,11 +119,13 @@ function whyOf(format: Format, finding: Finding, hour: HourResult, timeZone: str
     case 'crosswind':
     case 'tailwind':
       return measured(best?.headingEstimated && t('measured.estimatedHeading'));
-    case 'worsening':
+    case 'worsening': {
+      const { finding, hour: next } = hour.coming!;
       return t('rule.worsening.why', {
         time: format.clock(toInstant(Date.parse(hour.time) + HOUR_MS), timeZone),
-        coming: uncapitalised(headingOf(format, hour.coming!.finding, hour.coming!.hour)),
+        coming: uncapitalised(headingOf(format, finding, figuresOf(format, finding, next))),
       });
+    }
     case 'missing':
       return t('rule.missing.why', {
         fields: missing.map(field => t(`field.${field}`)).join(', '),
@@ -138,14 +141,17 @@ function whyOf(format: Format, finding: Finding, hour: HourResult, timeZone: str
   }
 }
 
-export const explainFinding = (
+export function explainFinding(
   format: Format,
   finding: Finding,
   hour: HourResult,
   timeZone: string,
-): Explanation => ({
-  short: format.t(`rule.${finding.rule}.short`),
-  heading: headingOf(format, finding, hour),
-  why: whyOf(format, finding, hour, timeZone),
-  figures: headline(format, finding, hour),
-});
+): Explanation {
+  const figures = figuresOf(format, finding, hour);
+  return {
+    short: format.t(`rule.${finding.rule}.short`),
+    heading: headingOf(format, finding, figures),
+    why: whyOf(format, finding, figures, hour, timeZone),
+    figures: headline(finding, figures),
+  };
+}

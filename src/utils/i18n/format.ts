@@ -10,7 +10,7 @@ import { translator } from './translate';
 /** Stands for a missing value. */
 export const DASH = '–';
 export const NO_BREAK = '\u00a0';
-const MOST_DIGITS = 3;
+export const MOST_DIGITS = 3;
 
 export const roundTo = (value: number, digits: number) =>
   Math.round(tidy(value * 10 ** digits)) / 10 ** digits + 0;
